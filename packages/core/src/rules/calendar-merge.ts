@@ -1,0 +1,178 @@
+import type { Booking } from '../schemas/booking';
+import { organiserName, PRIVATE_TITLE, publicTitle } from '../text';
+import { lengthInMinutes, overlaps, SECOND, type Interval } from '../time';
+import { newBooking, placedAt } from './new-booking';
+import { blocksRoom } from './occupancy';
+import { withGraceFrom } from './release';
+import { noChanges, type RoomChanges, type RoomFacts } from './room-changes';
+
+/** One occurrence that blocks a room, as its calendar has it. */
+export interface CalendarEntry extends Interval {
+  /** Stays the same when this one occurrence is moved. */
+  externalId: string;
+  seriesId: string | null;
+  /** The key that the entry was created under, where the groupware gives it back. */
+  holdKey: string | null;
+  subject: string;
+  private: boolean;
+  organiser: string;
+  allDay: boolean;
+  tentative: boolean;
+}
+
+export interface UnreadableEvent {
+  /** Its external or series id. Null if even that is unknown: then no deletion is inferred. */
+  id: string | null;
+  /** For an administrator. It never holds the title. */
+  reason: string;
+}
+
+/** A complete, successful read of one room's calendar. */
+export interface CalendarRead<Entry extends CalendarEntry = CalendarEntry> {
+  entries: Entry[];
+  unreadable: UnreadableEvent[];
+}
+
+// iCalendar has no fractions of a second.
+const sameSecond = (a: number, b: number) => Math.floor(a / SECOND) === Math.floor(b / SECOND);
+
+const hasKnownEnd = (booking: Booking, entry: Interval) =>
+  [booking.calendarEnd, ...booking.doorEnds].some((end) => sameSecond(end, entry.end));
+
+/** True unless the organiser has moved the entry or changed its end. */
+export const isSameSlot = (booking: Booking, entry: Interval): boolean =>
+  sameSecond(booking.calendarStart, entry.start) && hasKnownEnd(booking, entry);
+
+export const isEntryOf = (
+  booking: Pick<Booking, 'externalId' | 'holdKey'>,
+  entry: CalendarEntry,
+): boolean =>
+  booking.externalId === entry.externalId ||
+  (booking.holdKey !== null && booking.holdKey === entry.holdKey);
+
+const describedBy = (entry: CalendarEntry) => ({
+  title: publicTitle(entry),
+  isPrivate: entry.private,
+  organiserName: organiserName(entry.organiser),
+  seriesId: entry.seriesId,
+});
+
+function linkedTo(booking: Booking, entry: CalendarEntry): Booking {
+  const linked = { ...booking, externalId: entry.externalId, inCalendar: true };
+  // Our own holds carry no organiser, and history keeps its words unless they turn private.
+  if (blocksRoom(booking) && booking.holdKey === null) return { ...linked, ...describedBy(entry) };
+  return entry.private ? { ...linked, title: PRIVATE_TITLE, isPrivate: true } : linked;
+}
+
+/** The live booking after the organiser's edits, which win over the door's. */
+function followEntry(before: Booking, entry: CalendarEntry, room: RoomFacts): Booking {
+  const booking = { ...linkedTo(before, entry), calendarEnd: entry.end };
+  if (isSameSlot(before, entry)) return booking;
+  const startMoved = !sameSecond(before.calendarStart, entry.start);
+  if (before.state === 'checked_in') {
+    const keepsDoorEnd = hasKnownEnd(before, entry) && entry.start < before.end;
+    return { ...booking, ...placedAt(entry, room), end: keepsDoorEnd ? before.end : entry.end };
+  }
+  if (startMoved) return { ...booking, ...placedAt(entry, room) };
+  const resized = { ...booking, end: entry.end, allDay: entry.allDay };
+  // No countdown was running for a long booking or one that was over, so its grace starts now.
+  const graceFrom = before.checkInDeadline === null || before.end <= room.now ? room.now : 0;
+  return withGraceFrom(
+    { ...resized, bookedMinutes: lengthInMinutes(entry) },
+    graceFrom,
+    room.graceMin,
+  );
+}
+
+/** The entry is what remains of this released or finished booking, and not a new claim. */
+function isLeftOverFrom(past: Booking, entry: CalendarEntry, now: number): boolean {
+  const tookPlace = past.state !== 'cancelled' || past.checkedOutAt !== null;
+  if (tookPlace && entry.end <= now && overlaps(past, entry)) return true;
+  // Until an import has listed a hold of ours, its absence only means that it is not written yet.
+  const neverLeft = past.inCalendar || (past.holdKey !== null && past.externalId === null);
+  return neverLeft && isSameSlot(past, entry);
+}
+
+function groupBy<T>(items: readonly T[], keysOf: (item: T) => (string | null)[]): Map<string, T[]> {
+  const groups = new Map<string, T[]>();
+  for (const item of items) {
+    for (const key of keysOf(item)) {
+      if (key !== null) groups.set(key, [...(groups.get(key) ?? []), item]);
+    }
+  }
+  return groups;
+}
+
+const isUnchanged = (before: Booking, after: Booking) =>
+  (Object.keys(after) as (keyof Booking)[]).every((field) => before[field] === after[field]);
+
+/**
+ * Brings a room's bookings in line with a read of its calendar. `room.bookings` must hold every
+ * booking that overlaps the window, whatever its state.
+ */
+export function mergeCalendarRead(
+  room: RoomFacts,
+  read: CalendarRead,
+  window: Interval,
+): RoomChanges {
+  const { now } = room;
+  const byKey = groupBy(room.bookings, (each) => [each.externalId, each.holdKey]);
+  const byReleasedId = groupBy(room.bookings, (each) => [each.releasedExternalId]);
+  const entries = [...new Map(read.entries.map((entry) => [entry.externalId, entry])).values()];
+  const merged = new Map<Booking, Booking>();
+  const unclaimed: CalendarEntry[] = [];
+
+  for (const entry of entries) {
+    const own = [entry.externalId, entry.holdKey]
+      .flatMap((key) => (key === null ? [] : (byKey.get(key) ?? [])))
+      .filter((booking) => isEntryOf(booking, entry));
+    const live = own.find(blocksRoom);
+    const past = own.find((each) => !blocksRoom(each) && isLeftOverFrom(each, entry, now));
+    const isReplacedByHold = byReleasedId
+      .get(entry.externalId)
+      ?.some((each) => sameSecond(each.calendarStart, entry.start));
+
+    if (live?.state === 'checked_in' && !overlaps(live, entry)) {
+      // Moved away from under its people, who keep the room. The entry is a booking of its own.
+      merged.set(live, { ...live, externalId: null, holdKey: null, inCalendar: false });
+      unclaimed.push(entry);
+    } else if (live) merged.set(live, followEntry(live, entry, room));
+    else if (past) merged.set(past, { ...linkedTo(past, entry), calendarEnd: entry.end });
+    else if (!isReplacedByHold) unclaimed.push(entry);
+  }
+
+  const isUnreadable = ({ externalId, seriesId }: Booking) =>
+    read.unreadable.some(({ id }) => id === null || id === externalId || id === seriesId);
+  const vanished = room.bookings.filter(
+    (each) =>
+      each.inCalendar &&
+      !merged.has(each) &&
+      !isUnreadable(each) &&
+      overlaps({ start: each.calendarStart, end: each.calendarEnd }, window),
+  );
+
+  const added: Booking[] = [];
+  for (const entry of unclaimed) {
+    // Retiming a series can give its occurrences new ids.
+    const renamed = vanished.find(
+      (each) =>
+        !merged.has(each) &&
+        (blocksRoom(each) || entry.end <= now) &&
+        sameSecond(each.calendarStart, entry.start) &&
+        each.organiserName === organiserName(entry.organiser),
+    );
+    if (!renamed) {
+      const link = { externalId: entry.externalId, inCalendar: true };
+      added.push(newBooking(room, entry, { source: 'calendar', ...describedBy(entry), ...link }));
+    } else if (blocksRoom(renamed)) merged.set(renamed, followEntry(renamed, entry, room));
+    else merged.set(renamed, linkedTo(renamed, entry));
+  }
+
+  for (const booking of vanished.filter((each) => !merged.has(each))) {
+    const state = booking.state === 'scheduled' ? 'cancelled' : booking.state;
+    merged.set(booking, { ...booking, state, inCalendar: false });
+  }
+
+  const changed = [...merged].filter((pair) => !isUnchanged(...pair)).map(([, after]) => after);
+  return { ...noChanges(), bookings: [...changed, ...added] };
+}
