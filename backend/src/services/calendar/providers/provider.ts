@@ -78,3 +78,20 @@ export class GroupwareError extends Error {
     super(message);
   }
 }
+
+/** Where Microsoft and Google answer. Tests aim these at stand-ins; they are never a setting. */
+export interface CloudAddresses {
+  microsoftLogin?: string;
+  microsoftGraph?: string;
+  googleToken?: string;
+  googleCalendar?: string;
+  googleDirectory?: string;
+}
+
+export interface ProviderOptions {
+  cloud?: CloudAddresses;
+  /** Aborts every call in flight, for shutdown. */
+  signal?: AbortSignal;
+  /** How long one call may take, its body included. */
+  timeoutMs?: number;
+}
