@@ -1,0 +1,32 @@
+import { SECOND } from '@doorplate/core';
+import { QueryClient } from '@tanstack/react-query';
+import { useSignIn } from '@/stores/sign-in';
+
+// A server on the LAN can answer while the browser calls itself offline.
+const networkMode = 'always';
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: { networkMode, retry: false, staleTime: 2 * SECOND },
+    mutations: { networkMode },
+  },
+});
+
+useSignIn.subscribe(({ token }, before) => {
+  if (before.token && token !== before.token) queryClient.clear();
+});
+
+/** For a call that waits on the groupware. */
+export const CALENDAR_TIMEOUT_MS = 70 * SECOND;
+
+/** Marks every list stale once a change is saved, since most changes show in several tabs. */
+export async function thenRefresh<Reply>(change: Promise<Reply>): Promise<Reply> {
+  const reply = await change;
+  void queryClient.invalidateQueries({ refetchType: 'none' });
+  await Promise.all(
+    ['rooms', 'devices', 'settings', 'calendar', 'administrators'].map((list) =>
+      queryClient.refetchQueries({ queryKey: [list], type: 'active' }),
+    ),
+  );
+  return reply;
+}

@@ -1,0 +1,2 @@
+// Metro compiles the style sheet, and tests do without it.
+module.exports = {};
