@@ -9,7 +9,7 @@ import {
 } from '@doorplate/core';
 import { useQuery } from '@tanstack/react-query';
 import { adminHttp } from '@/services/admin-http';
-import { CALENDAR_TIMEOUT_MS, thenRefresh } from '@/services/query-client';
+import { LONG_TIMEOUT_MS, thenRefresh } from '@/services/query-client';
 
 /** A longer list is asked for less often. */
 export const liveInterval = (rows = 0): number => Math.max(5 * SECOND, rows * 10);
@@ -26,7 +26,7 @@ export const saveRoom = (id: string | undefined, body: NewRoom) =>
     adminHttp.json(id ? `/rooms/${id}` : '/rooms', room, {
       method: id ? 'PATCH' : 'POST',
       body,
-      timeoutMs: CALENDAR_TIMEOUT_MS,
+      timeoutMs: LONG_TIMEOUT_MS,
     }),
   );
 
@@ -40,6 +40,6 @@ export const addGroupwareRooms = () =>
   thenRefresh(
     adminHttp.json('/calendar/rooms', addedRooms, {
       method: 'POST',
-      timeoutMs: CALENDAR_TIMEOUT_MS,
+      timeoutMs: LONG_TIMEOUT_MS,
     }),
   );

@@ -16,8 +16,8 @@ useSignIn.subscribe(({ token }, before) => {
   if (before.token && token !== before.token) queryClient.clear();
 });
 
-/** For a call that waits on the groupware. */
-export const CALENDAR_TIMEOUT_MS = 70 * SECOND;
+/** For a call that waits on the groupware, or on other slow work. */
+export const LONG_TIMEOUT_MS = 70 * SECOND;
 
 /** Marks every list stale once a change is saved, since most changes show in several tabs. */
 export async function thenRefresh<Reply>(change: Promise<Reply>): Promise<Reply> {

@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import { deviceSecret } from '@/services/secrets';
+import { forgetSignIn } from './sign-in';
 
 export type Role = 'door' | 'admin';
 
@@ -22,3 +24,10 @@ export const useInstallation = create<Installation>()(
     },
   }),
 );
+
+/** No credential follows the app to another address, or outlives a reinstall in the keychain. */
+export async function moveToServer(address: string): Promise<void> {
+  if (address === useInstallation.getState().address) return;
+  await Promise.all([deviceSecret.clear(), forgetSignIn()]);
+  useInstallation.setState({ address });
+}

@@ -1,22 +1,30 @@
 import { QueryClientProvider } from '@tanstack/react-query';
+import { Redirect } from 'expo-router';
 import { Stack } from 'expo-router/stack';
 import { useEffect } from 'react';
+import { useStackOptions } from '@/components/shell/app-root';
 import { queryClient } from '@/services/query-client';
 import { restoreSignIn, useSignIn } from '@/stores/sign-in';
-import { useColours } from '@/theme';
+
+export function AdminStart() {
+  const signedIn = useSignIn(({ token }) => token !== null);
+  return <Redirect href={signedIn ? '/admin/rooms' : '/admin/sign-in'} />;
+}
 
 export function AdminLayout() {
   const { known, token } = useSignIn();
-  const backgroundColor = useColours().page;
+  const options = useStackOptions();
   useEffect(() => void restoreSignIn(), []);
   if (!known) return null;
   return (
     <QueryClientProvider client={queryClient}>
-      <Stack
-        screenOptions={{ headerShown: false, animation: 'none', contentStyle: { backgroundColor } }}
-      >
+      <Stack screenOptions={options}>
         <Stack.Protected guard={token !== null}>
           <Stack.Screen name="(tabs)" />
+        </Stack.Protected>
+        <Stack.Protected guard={token === null}>
+          <Stack.Screen name="sign-in" />
+          <Stack.Screen name="setup" />
         </Stack.Protected>
       </Stack>
     </QueryClientProvider>

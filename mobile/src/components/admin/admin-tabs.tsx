@@ -7,6 +7,8 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { Acknowledgement } from './acknowledgement';
+import { WithOrganisation } from './organisation';
 
 const TABS = [
   { name: 'rooms', label: 'Rooms', icon: DoorOpen },
@@ -54,10 +56,13 @@ function TabStrip({ state, navigation, insets }: BottomTabBarProps) {
 
 export function AdminTabs() {
   return (
-    <Tabs tabBar={(props) => <TabStrip {...props} />} screenOptions={{ headerShown: false }}>
-      {TABS.map(({ name }) => (
-        <Tabs.Screen key={name} name={name} />
-      ))}
-    </Tabs>
+    <WithOrganisation>
+      <Tabs tabBar={(props) => <TabStrip {...props} />} screenOptions={{ headerShown: false }}>
+        {TABS.map(({ name }) => (
+          <Tabs.Screen key={name} name={name} />
+        ))}
+      </Tabs>
+      <Acknowledgement />
+    </WithOrganisation>
   );
 }

@@ -1,24 +1,32 @@
 import { Stack } from 'expo-router/stack';
 import { StatusBar } from 'expo-status-bar';
+import { Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useInstallation } from '@/stores/installation';
 import { ThemeScope, useColours } from '@/theme';
 
+export const useStackOptions = () =>
+  ({
+    headerShown: false,
+    animation: 'none',
+    contentStyle: { backgroundColor: useColours().page },
+  }) as const;
+
 export function AppRoot() {
-  const known = useInstallation((installation) => installation.known);
-  const backgroundColor = useColours().page;
+  const { known, address } = useInstallation();
+  const options = useStackOptions();
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor }}>
+    <GestureHandlerRootView style={{ flex: 1, ...options.contentStyle }}>
       <ThemeScope>
         <StatusBar style="auto" />
         {known && (
-          <Stack
-            screenOptions={{
-              headerShown: false,
-              animation: 'none',
-              contentStyle: { backgroundColor },
-            }}
-          />
+          <Stack screenOptions={options}>
+            <Stack.Screen name="index" />
+            <Stack.Protected guard={Platform.OS === 'web' || address !== null}>
+              <Stack.Screen name="door" />
+              <Stack.Screen name="admin" />
+            </Stack.Protected>
+          </Stack>
         )}
       </ThemeScope>
     </GestureHandlerRootView>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from './text';
 
@@ -6,6 +6,10 @@ export interface FieldProps {
   label: string;
   hint?: string;
   error?: string;
+}
+
+export function Hint(props: ComponentProps<typeof Text>) {
+  return <Text variant="caption" tone="quiet" className="leading-[19px]" {...props} />;
 }
 
 /** A label above any control, and its error or hint below. */
@@ -16,23 +20,16 @@ export function Field({
   noteId,
   children,
 }: FieldProps & { noteId?: string; children: ReactNode }) {
-  const note = error ?? hint;
   return (
     <View className="gap-1.5">
       <Text variant="label">{label}</Text>
       {children}
-      {note !== undefined && (
-        <Text
-          key={error ? 'error' : 'hint'}
-          id={noteId}
-          role={error ? 'alert' : undefined}
-          variant="caption"
-          tone={error ? 'bad' : 'quiet'}
-          className="leading-[19px]"
-        >
-          {note}
-        </Text>
-      )}
+      {error ? (
+        <Hint id={noteId} role="alert" aria-live="polite" tone="bad">
+          {error}
+        </Hint>
+      ) : null}
+      {!error && hint ? <Hint id={noteId}>{hint}</Hint> : null}
     </View>
   );
 }

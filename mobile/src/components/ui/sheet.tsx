@@ -1,5 +1,7 @@
 import BottomSheet, {
+  BottomSheetFooter,
   BottomSheetScrollView,
+  type BottomSheetFooterProps,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
@@ -16,7 +18,12 @@ import { Text } from './text';
 const SLIDE = { duration: durations.sheet, easing: Easing.out(Easing.cubic) };
 
 // The library remounts a part whose component changes, so the parts get their values from here.
-const SheetParts = createContext({ title: '', large: false, dismiss: () => {} });
+const SheetParts = createContext({
+  title: '',
+  large: false,
+  footer: null as ReactNode,
+  dismiss: () => {},
+});
 
 function Backdrop({ animatedIndex }: BottomSheetBackdropProps) {
   const { dismiss } = useContext(SheetParts);
@@ -55,7 +62,23 @@ function Header() {
   );
 }
 
-export interface SheetProps {
+function Footer({ animatedFooterPosition }: BottomSheetFooterProps) {
+  const { footer } = useContext(SheetParts);
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <BottomSheetFooter animatedFooterPosition={animatedFooterPosition}>
+      {footer ? (
+        <View className="gap-3 bg-card px-5 pt-3" style={{ paddingBottom: bottom + 20 }}>
+          {footer}
+        </View>
+      ) : (
+        <View style={{ height: bottom + 12 }} />
+      )}
+    </BottomSheetFooter>
+  );
+}
+
+interface SheetProps {
   title: string;
   onClose: () => void;
   /** If given, it is called in place of closing, as when typed text would be lost. */
@@ -64,16 +87,19 @@ export interface SheetProps {
   onTouch?: () => void;
   /** The door's size: wider, with larger type and targets. */
   large?: boolean;
+  /** Stays in view while the content scrolls. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
-/** Open for as long as it is rendered. A sheet on top of another is rendered inside it. */
+/** Open for as long as it is rendered. Show one at a time: iOS mishandles stacked modals. */
 export function Sheet({
   title,
   onClose,
   onCloseAttempt,
   onTouch,
   large = false,
+  footer,
   children,
 }: SheetProps) {
   const sheet = useRef<BottomSheet>(null);
@@ -97,7 +123,7 @@ export function Sheet({
     >
       <GestureHandlerRootView style={{ flex: 1 }} onStartShouldSetResponderCapture={noticeTouch}>
         <ThemeScope>
-          <SheetParts value={{ title, large, dismiss }}>
+          <SheetParts value={{ title, large, footer, dismiss }}>
             <BottomSheet
               ref={sheet}
               accessible={false}
@@ -112,6 +138,7 @@ export function Sheet({
               onClose={onClose}
               backdropComponent={Backdrop}
               handleComponent={Header}
+              footerComponent={Footer}
               backgroundComponent={null}
               style={{
                 marginHorizontal: Math.max(0, (width - (large ? 720 : 560)) / 2),
@@ -120,13 +147,11 @@ export function Sheet({
                 borderTopRightRadius: radii.sheet,
               }}
             >
-              <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-                <View
-                  className={`gap-4 pt-2 ${large ? 'px-7' : 'px-5'}`}
-                  style={{ paddingBottom: insets.bottom + 24 }}
-                >
-                  {children}
-                </View>
+              <BottomSheetScrollView
+                enableFooterMarginAdjustment
+                keyboardShouldPersistTaps="handled"
+              >
+                <View className={`gap-4 pb-3 pt-2 ${large ? 'px-7' : 'px-5'}`}>{children}</View>
               </BottomSheetScrollView>
             </BottomSheet>
           </SheetParts>
