@@ -1,3 +1,4 @@
+export * from './rules/alarm';
 export * from './rules/band';
 export * from './rules/calendar-merge';
 export * from './rules/choices';

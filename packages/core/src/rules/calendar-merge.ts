@@ -34,7 +34,8 @@ export interface CalendarRead<Entry extends CalendarEntry = CalendarEntry> {
 }
 
 // iCalendar has no fractions of a second.
-const sameSecond = (a: number, b: number) => Math.floor(a / SECOND) === Math.floor(b / SECOND);
+export const sameSecond = (a: number, b: number) =>
+  Math.floor(a / SECOND) === Math.floor(b / SECOND);
 
 const hasKnownEnd = (booking: Booking, entry: Interval) =>
   [booking.calendarEnd, ...booking.doorEnds].some((end) => sameSecond(end, entry.end));
@@ -88,8 +89,8 @@ function followEntry(before: Booking, entry: CalendarEntry, room: RoomFacts): Bo
 function isLeftOverFrom(past: Booking, entry: CalendarEntry, now: number): boolean {
   const tookPlace = past.state !== 'cancelled' || past.checkedOutAt !== null;
   if (tookPlace && entry.end <= now && overlaps(past, entry)) return true;
-  // Until an import has listed a hold of ours, its absence only means that it is not written yet.
-  const neverLeft = past.inCalendar || (past.holdKey !== null && past.externalId === null);
+  // An entry that left the calendar and is back was reinstated. A hold of ours may just be late.
+  const neverLeft = past.inCalendar || past.holdKey !== null;
   return neverLeft && isSameSlot(past, entry);
 }
 
@@ -130,7 +131,11 @@ export function mergeCalendarRead(
     const past = own.find((each) => !blocksRoom(each) && isLeftOverFrom(each, entry, now));
     const isReplacedByHold = byReleasedId
       .get(entry.externalId)
-      ?.some((each) => sameSecond(each.calendarStart, entry.start));
+      ?.some(
+        (each) =>
+          sameSecond(each.calendarStart, entry.start) &&
+          lengthInMinutes(entry) <= each.bookedMinutes,
+      );
 
     if (live?.state === 'checked_in' && !overlaps(live, entry)) {
       // Moved away from under its people, who keep the room. The entry is a booking of its own.

@@ -52,7 +52,14 @@ function reviewScheduled(
 ): Booking {
   let reviewed = booking;
   if (delivery && now < booking.end && isFirstReceipt(booking, delivery, tablets.length)) {
-    reviewed = { ...booking, receivedAt: now, receivedInVersion: delivery.version };
+    // Nobody relies on a deadline that no door has shown, so it follows today's grace setting.
+    const checkInDeadline = booking.receivedAt === null ? null : booking.checkInDeadline;
+    reviewed = {
+      ...booking,
+      checkInDeadline,
+      receivedAt: now,
+      receivedInVersion: delivery.version,
+    };
   }
   if (reviewed.receivedAt === null) return booking;
 

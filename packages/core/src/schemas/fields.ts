@@ -51,3 +51,8 @@ export type ErrorReply = z.output<typeof errorReply>;
 
 export const idParams = z.object({ id });
 export const doneReply = z.object({ ok: z.literal(true) });
+export const healthReply = z.object({
+  status: z.literal('ok'),
+  name: z.literal('doorplate'),
+  version: z.string(),
+});
