@@ -1,0 +1,76 @@
+import { PostgresCluster, soleProcess, type Cluster } from './db/cluster';
+import { openDatabase, type DatabaseLocation } from './db/connection';
+import { migrate } from './db/migrate';
+import type { Database } from './db/tables';
+import { Background } from './lib/background';
+import type { Clock } from './lib/clock';
+import { Secrets } from './lib/secrets';
+import { CalendarState } from './services/calendar/state';
+import type { ProviderOptions } from './services/calendar/providers';
+import { writeBack } from './services/calendar/write-queue';
+import type { DoorViewCache } from './services/kiosk/door-view';
+import { PresenceLog } from './services/kiosk/presence';
+import { RoomWatchers } from './services/kiosk/room-watchers';
+
+/** Everything that services share. Each takes it as its first argument. */
+export interface Context {
+  db: Database;
+  clock: Clock;
+  secrets: Secrets;
+  setupToken: string;
+  cluster: Cluster;
+  background: Background;
+  logError: (error: unknown) => void;
+  watchers: RoomWatchers;
+  presence: PresenceLog;
+  doorViews: DoorViewCache;
+  calendar: CalendarState;
+  onWritesQueued: (roomId: string) => void;
+}
+
+export interface ContextOptions {
+  database: DatabaseLocation;
+  secretKey: string;
+  setupToken?: string;
+  clock: Clock;
+  logError: (error: unknown) => void;
+  cloud?: ProviderOptions['cloud'];
+}
+
+export async function openContext(options: ContextOptions): Promise<Context> {
+  const { database, clock, logError, cloud } = options;
+  const db = await openDatabase(database, logError);
+  await migrate(db, database.engine).catch(async (error: unknown) => {
+    await db.destroy();
+    throw error;
+  });
+
+  const secrets = new Secrets(options.secretKey);
+  const background = new Background(logError);
+  const watchers = new RoomWatchers();
+  const context: Context = {
+    db,
+    clock,
+    secrets,
+    setupToken: options.setupToken ?? secrets.setupToken,
+    cluster:
+      database.engine === 'postgres'
+        ? new PostgresCluster(database.url, (roomId) => watchers.wake(roomId))
+        : soleProcess,
+    background,
+    logError,
+    watchers,
+    presence: new PresenceLog(),
+    doorViews: new Map(),
+    calendar: new CalendarState({ cloud, signal: background.signal }),
+    onWritesQueued: (roomId) => background.start(() => writeBack(context, roomId)),
+  };
+  return context;
+}
+
+export async function closeContext(context: Context): Promise<void> {
+  await context.background.stop();
+  await context.presence.flush(context.db).catch(context.logError);
+  await context.cluster.close();
+  await context.db.destroy();
+}

@@ -1,0 +1,92 @@
+import {
+  newRoom,
+  organiserName,
+  publicTitle,
+  tidyLine,
+  type GroupwareRoom,
+  type PreviewQuery,
+  type PreviewReply,
+  type Room,
+} from '@doorplate/core';
+import type { Context } from '../../context';
+import { RequestError } from '../../lib/errors';
+import { loadOrganisation } from '../organisations';
+import { byName, insertRoom, selectRooms } from '../rooms';
+import { linkedProvider, roomCalendar } from './groupware';
+import { importAllRooms } from './import';
+import { askGroupware } from './link';
+import type { Provider } from './providers/provider';
+import { resourceKeyOf } from './resource-ids';
+
+// An administrator looking into the groupware, to choose rooms' calendars.
+
+function withProvider<T>(
+  context: Context,
+  orgId: string,
+  call: (provider: Provider) => Promise<T>,
+) {
+  return askGroupware(async () => {
+    const provider = await linkedProvider(context, orgId);
+    if (!provider) throw new RequestError(422, 'no_calendar', 'Link a calendar in Settings first');
+    return call(provider);
+  });
+}
+
+export async function listGroupwareRooms(
+  context: Context,
+  orgId: string,
+): Promise<GroupwareRoom[]> {
+  return (await withProvider(context, orgId, (provider) => provider.listRooms())).sort(byName);
+}
+
+/** For groupware that keeps no capacity. */
+const ASSUMED_CAPACITY = 6;
+
+export async function addGroupwareRooms(context: Context, orgId: string): Promise<Room[]> {
+  const listed = await listGroupwareRooms(context, orgId);
+  const known = new Set(
+    (await selectRooms(context.db, orgId).execute()).map((room) => room.resourceKey),
+  );
+  const added: Room[] = [];
+  for (const { resourceId, name, capacity } of listed) {
+    if (known.has(resourceKeyOf(resourceId))) continue;
+    known.add(resourceKeyOf(resourceId));
+    const fields = newRoom.parse({
+      name: (tidyLine(name) || resourceId).slice(0, 60),
+      capacity: Math.min(500, capacity && capacity >= 1 ? Math.round(capacity) : ASSUMED_CAPACITY),
+      calendarResourceId: resourceId,
+    });
+    added.push(await insertRoom(context, orgId, fields));
+  }
+  context.background.start(() => importAllRooms(context, orgId));
+  return added;
+}
+
+export async function previewCalendar(
+  context: Context,
+  orgId: string,
+  { resourceId, from, to }: PreviewQuery,
+): Promise<PreviewReply> {
+  const { timezone } = await loadOrganisation(context.db, orgId);
+  const room = await selectRooms(context.db, orgId)
+    .where('resourceKey', '=', resourceKeyOf(resourceId))
+    .executeTakeFirst();
+  const { entries, unreadable } = await withProvider(context, orgId, async (provider) =>
+    provider.read(await roomCalendar(context, resourceId, room?.sealedSignIn ?? null, timezone), {
+      start: from,
+      end: to,
+    }),
+  );
+  return {
+    records: entries
+      .toSorted((a, b) => a.start - b.start || a.end - b.end)
+      .map((entry) => ({
+        ...entry,
+        resourceId,
+        subject: publicTitle(entry),
+        organiser: organiserName(entry.organiser),
+        status: entry.tentative ? 'tentative' : 'confirmed',
+      })),
+    problems: unreadable.map(({ reason }) => reason),
+  };
+}

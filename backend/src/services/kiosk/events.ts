@@ -1,0 +1,89 @@
+import {
+  DAY,
+  decideDoorEvent,
+  isRefusal,
+  MINUTE,
+  REFUSALS,
+  SECOND,
+  type DoorEvent,
+  type RefusalCode,
+  type RoomChanges,
+} from '@doorplate/core';
+import type { Context } from '../../context';
+import { waitAtMost } from '../../lib/background';
+import { RequestError } from '../../lib/errors';
+import { importRoom } from '../calendar/import';
+import { changeRoom, type LockedRoom } from '../room-transaction';
+import { bookingsIn, factsOf, findBooking } from '../schedule';
+import { currentSnapshot, noteContact } from './poll';
+import type { Tablet } from './tablets';
+
+const FRESH_IMPORT_WAIT = 2 * SECOND;
+const FORCED_IMPORT_WAIT = 6 * SECOND;
+
+const refusal = (code: RefusalCode) =>
+  new RequestError(code === 'overlap' ? 409 : 422, code, REFUSALS[code]);
+
+async function isRepeat({ trx, room }: LockedRoom, event: DoorEvent): Promise<boolean> {
+  const logged = await trx
+    .selectFrom('room_events')
+    .select(['roomId', 'type'])
+    .where('id', '=', event.id)
+    .executeTakeFirst();
+  if (logged && (logged.roomId !== room.id || logged.type !== event.type))
+    throw refusal('id_taken');
+  return logged !== undefined;
+}
+
+/** Two tablets ring for the same end, and it is logged once. */
+async function isAlarmLogged({ trx }: LockedRoom, { log: [entry] }: RoomChanges): Promise<boolean> {
+  if (entry?.type !== 'alarm_fired') return false;
+  const logged = await trx
+    .selectFrom('room_events')
+    .select(['type', 'detail'])
+    .where('bookingId', '=', entry.bookingId)
+    .execute();
+  return logged.some(
+    ({ type, detail }) => type === entry.type && detail === JSON.stringify(entry.detail),
+  );
+}
+
+/** The event's own booking, however old, and those that it could run into. */
+async function bookingsAround({ trx, room, now }: LockedRoom, event: DoorEvent) {
+  const own = 'bookingId' in event ? await findBooking(trx, room.id, event.bookingId) : undefined;
+  const around = own?.end ?? now;
+  const span = { start: Math.min(around, now) - 2 * MINUTE, end: Math.max(around, now) + DAY };
+  return bookingsIn(trx, room.id, span);
+}
+
+const importWithin = (context: Context, { roomId }: Tablet, ms: number) =>
+  waitAtMost(
+    ms,
+    context.background.run(() => importRoom(context, roomId)),
+  );
+
+export async function syncForTablet(context: Context, tablet: Tablet): Promise<string> {
+  noteContact(context, tablet);
+  await importWithin(context, tablet, FORCED_IMPORT_WAIT);
+  return currentSnapshot(context, tablet);
+}
+
+/** Returns the new snapshot. */
+export async function recordDoorEvent(context: Context, tablet: Tablet, event: DoorEvent) {
+  noteContact(context, tablet);
+  if (event.type === 'instant_book' || event.type === 'extend') {
+    // Groupware does not check a direct write for overlap, so the freshest bookings must decide.
+    await importWithin(context, tablet, FRESH_IMPORT_WAIT);
+  }
+
+  await changeRoom(context, tablet.roomId, async (locked) => {
+    if (await isRepeat(locked, event)) return;
+    const bookings = await bookingsAround(locked, event);
+    const changes = decideDoorEvent(event, factsOf(locked, bookings));
+    if (isRefusal(changes)) throw refusal(changes.refused);
+    if (await isAlarmLogged(locked, changes)) return;
+    const log = changes.log.map((entry) => ({ ...entry, deviceId: tablet.id }));
+    await locked.save({ ...changes, log }, bookings);
+  });
+  return currentSnapshot(context, tablet);
+}

@@ -1,0 +1,85 @@
+import { heartbeat, reviewBookings, SECOND, type PollQuery } from '@doorplate/core';
+import type { Context } from '../../context';
+import { flag } from '../../db/rows';
+import { reviewRoom } from '../review';
+import { rebuildView, viewFor, type DoorView } from './door-view';
+import { identifyTablet, type Tablet } from './tablets';
+
+// Replies are JSON text, put together from the view's own.
+
+function reply(context: Context, tablet: Tablet, view: DoorView, since?: number): string {
+  const { version } = view;
+  const { calendarSyncedAt } = tablet;
+  const head = JSON.stringify(
+    heartbeat.encode({ version, serverTime: context.clock.now(), calendarSyncedAt }),
+  );
+  return since === version ? head : `${head.slice(0, -1)},${view.scheduleJson}`;
+}
+
+/** Notes a request that is not a poll. It says nothing of whether anybody has checked in. */
+export function noteContact({ presence, clock }: Context, { id }: Tablet): void {
+  const unsaid = { askedAt: null, awakeSince: null, appVersion: null, canSound: null };
+  presence.note({ deviceId: id, lastSeenAt: clock.now(), ...unsaid });
+}
+
+/** The tablet has the current snapshot, or is about to get it. Acts on what that means. */
+async function deliver(
+  context: Context,
+  tablet: Tablet,
+  heard: { askedAt: number | null; awakeSince: number; replaces?: number },
+): Promise<DoorView> {
+  const view = await viewFor(context, tablet);
+  const now = context.clock.now();
+  const { replaces } = heard;
+  // Other tablets can only hold a change back, so this one alone shows whether any is possible.
+  const alone = [{ ...heard, lastSeenAt: now }];
+  const delivery = { version: view.version, horizon: view.horizon, replaces };
+  if (reviewBookings({ ...view.facts, now }, alone, delivery).bookings.length === 0) return view;
+  await reviewRoom(context, tablet.roomId, { recipient: { deviceId: tablet.id, replaces } });
+  return rebuildView(context, tablet.roomId);
+}
+
+/** The whole snapshot, as the answer to something that the tablet did. */
+export async function currentSnapshot(context: Context, { secretHash }: Tablet): Promise<string> {
+  const tablet = await identifyTablet(context, secretHash);
+  return reply(context, tablet, await deliver(context, tablet, { askedAt: null, awakeSince: 0 }));
+}
+
+/** A waiting poll ends at a deadline, so that the tablet asks again and the no-show is released. */
+function nextMoment({ facts, midnight }: DoorView, arrivedAt: number): number {
+  const deadlines = facts.bookings.flatMap(({ state, checkInDeadline }) =>
+    state === 'scheduled' && checkInDeadline !== null && checkInDeadline > arrivedAt
+      ? checkInDeadline
+      : [],
+  );
+  return Math.min(midnight, ...deadlines);
+}
+
+export async function answerPoll(context: Context, tablet: Tablet, query: PollQuery) {
+  const { since, wait = 0, pending, appVersion = null, canSound } = query;
+  const arrivedAt = context.clock.now();
+  const heard = {
+    askedAt: pending ? null : arrivedAt,
+    awakeSince: Math.min(arrivedAt, query.awakeSince ?? tablet.pairedAt),
+  };
+  context.presence.note({
+    ...heard,
+    deviceId: tablet.id,
+    lastSeenAt: arrivedAt,
+    appVersion,
+    canSound: canSound === undefined ? null : flag(canSound),
+  });
+
+  const view = await deliver(context, tablet, { ...heard, replaces: wait > 0 ? since : undefined });
+  if (since !== view.version || wait === 0) return reply(context, tablet, view, since);
+
+  const untilNextMoment = nextMoment(view, arrivedAt) - context.clock.now();
+  await context.watchers.wait(
+    tablet.roomId,
+    tablet.watchMark,
+    Math.min(wait * SECOND, untilNextMoment),
+  );
+  // This reply may never arrive, so it counts as received only at the tablet's next request.
+  const stillPaired = await identifyTablet(context, tablet.secretHash);
+  return reply(context, stillPaired, await viewFor(context, stillPaired), since);
+}
