@@ -1,7 +1,8 @@
 // Builds the server into dist/server and the web app into dist/web.
 import { execFileSync } from 'node:child_process';
-import { readdirSync, readFileSync, rmSync } from 'node:fs';
+import { readdirSync, rmSync } from 'node:fs';
 import path from 'node:path';
+import { serverBundle } from './server-bundle.js';
 import { doIfStale, root } from './stale.js';
 
 const force = !process.argv.includes('--if-stale');
@@ -12,23 +13,8 @@ const appConfig = readdirSync(path.join(root, 'mobile'))
 
 async function buildServer() {
   const { build } = await import('esbuild');
-  const { dependencies } = JSON.parse(readFileSync(path.join(root, 'package.json'), 'utf8'));
-  const workers = readdirSync(path.join(root, 'backend/src'), { recursive: true })
-    .filter((file) => file.endsWith('.worker.ts'))
-    .map((file) => path.join('backend/src', file));
   rmSync(path.join(root, 'dist/server'), { recursive: true, force: true });
-  await build({
-    absWorkingDir: root,
-    entryPoints: ['backend/src/cli.ts', ...workers],
-    entryNames: '[name]',
-    outdir: 'dist/server',
-    bundle: true,
-    splitting: true,
-    platform: 'node',
-    format: 'esm',
-    target: 'node20',
-    external: Object.keys(dependencies),
-  });
+  await build(serverBundle('dist/server'));
 }
 
 function buildWebApp() {

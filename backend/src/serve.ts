@@ -3,7 +3,7 @@ import type { AddressInfo } from 'node:net';
 import { networkInterfaces } from 'node:os';
 import path from 'node:path';
 import { createHttpApp } from './app';
-import { closeContext, openContext } from './context';
+import { closeContext, openContext, type Context } from './context';
 import { startJobs } from './jobs';
 import { systemClock } from './lib/clock';
 import { StartError } from './lib/errors';
@@ -29,7 +29,15 @@ function addressesOf(host: string, port: number): string[] {
   );
 }
 
-export async function serve(settings: Settings): Promise<void> {
+export interface RunningServer {
+  /** The first is for this machine. */
+  addresses: string[];
+  context: Context;
+  stop(): Promise<void>;
+}
+
+/** Serves and runs the jobs. It prints nothing but errors, and leaves signals to its caller. */
+export async function startServer(settings: Settings, clock = systemClock): Promise<RunningServer> {
   const { dataDir, databaseUrl, host, port } = settings;
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   const context = await openContext({
@@ -38,7 +46,7 @@ export async function serve(settings: Settings): Promise<void> {
       : { engine: 'sqlite', file: path.join(dataDir, 'doorplate.sqlite') },
     secretKey: settings.secretKey ?? loadKeyFile(dataDir),
     setupToken: settings.setupToken,
-    clock: systemClock,
+    clock,
     logError,
   });
   const app = createHttpApp(context, { webDir: WEB_DIR });
@@ -51,18 +59,24 @@ export async function serve(settings: Settings): Promise<void> {
   });
   const stopJobs = startJobs(context);
 
-  const addresses = addressesOf(host, (app.server.address() as AddressInfo).port);
+  return {
+    addresses: addressesOf(host, (app.server.address() as AddressInfo).port),
+    context,
+    async stop() {
+      await stopJobs();
+      await app.close();
+      await closeContext(context);
+    },
+  };
+}
+
+export async function serve(settings: Settings): Promise<void> {
+  const { addresses, context, stop } = await startServer(settings);
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void stop());
   console.log(`Doorplate is serving at ${addresses.join(' and ')}`);
   if (await needsSetup(context.db)) {
     console.log(
       `Set it up at ${addresses[0]}/admin/setup?token=${encodeURIComponent(context.setupToken)}`,
     );
   }
-
-  const stop = async () => {
-    await stopJobs();
-    await app.close();
-    await closeContext(context);
-  };
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void stop());
 }
