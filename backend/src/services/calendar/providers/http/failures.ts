@@ -46,11 +46,17 @@ const NETWORK_CAUSES: [RegExp, string][] = [
   [/ECONNRESET|UND_ERR_SOCKET|LENGTH_MISMATCH/, 'closed the connection before it had answered'],
 ];
 
+/** Nothing that speaks HTTPS listens at the address. */
+export class NoTlsError extends GroupwareError {}
+
 export function networkFailure(name: string, error: unknown): GroupwareError {
   const cause = error instanceof Error ? error.cause : undefined;
   const code = cause instanceof Error && 'code' in cause ? String(cause.code) : '';
   const words = NETWORK_CAUSES.find(([pattern]) => pattern.test(code))?.[1];
-  return new GroupwareError('unreachable', `${name} ${words ?? 'could not be reached'}.`);
+  const Failure = /ECONNREFUSED|WRONG_VERSION|PACKET_LENGTH/.test(code)
+    ? NoTlsError
+    : GroupwareError;
+  return new Failure('unreachable', `${name} ${words ?? 'could not be reached'}.`);
 }
 
 export const isFault = (error: unknown, ...faults: GroupwareFault[]): error is GroupwareError =>
