@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { byStart, datesOf, ORGANISER_ADDRESS, slugOf, withDefaults } from './driver';
 import { startLoopback } from './loopback';
 
 const HOUR = 3_600_000;
@@ -56,11 +57,51 @@ export async function startRecordsGroupware({ token }: { token?: string } = {}) 
     return { status: 404, body: { error: 'Not found' } };
   });
 
+  const idOf = (id: string, week?: number) => (week === undefined ? id : `${id}-${week}`);
+
   return {
     ...server,
     put,
     remove,
     get: (externalId: string) => records.get(externalId),
     all: () => [...records.values()],
+
+    link: { provider: 'records' as const, url: server.url, token },
+    options: {},
+    addRoom: async (name: string) => slugOf(name),
+
+    async addMeeting(resourceId: string, plan) {
+      const id = randomUUID();
+      const { subject, organiser, state, weeks, private: isPrivate } = withDefaults(plan);
+      const status = { accepted: 'confirmed', tentative: 'tentative' }[state] ?? 'cancelled';
+      const fields = {
+        resourceId,
+        subject,
+        status,
+        private: isPrivate,
+        organiser: organiser || ORGANISER_ADDRESS,
+      };
+      datesOf(plan).forEach((date, week) =>
+        put({ ...fields, ...date, externalId: idOf(id, weeks && week) }),
+      );
+      return id;
+    },
+
+    moveMeeting: async (_room, id, to, week?) => void put({ ...to, externalId: idOf(id, week) }),
+
+    async deleteMeeting(_room, id, week?) {
+      const isMeant = (key) => (week === undefined ? key.startsWith(id) : key === idOf(id, week));
+      [...records.keys()].filter(isMeant).forEach(remove);
+    },
+
+    holds: async (resourceId: string) =>
+      [...records.values()]
+        .filter((record) => record.resourceId === resourceId && record.status !== 'cancelled')
+        .map(({ start, end, subject }) => ({
+          start: Date.parse(start),
+          end: Date.parse(end),
+          subject,
+        }))
+        .sort(byStart),
   };
 }

@@ -17,7 +17,7 @@ export function parseItem<T>(shape: z.ZodType<T>, item: unknown): T {
   );
 }
 
-export const blocksWithin = (slot: Interval, window: Interval): boolean =>
+const blocksWithin = (slot: Interval, window: Interval): boolean =>
   slot.start < slot.end && overlaps(slot, window);
 
 interface ItemReader<Entry> {
@@ -50,5 +50,4 @@ export function readItems<Entry extends CalendarEntry>(
   return read;
 }
 
-export const isoTime = (instant: number): string =>
-  new Date(instant).toISOString().replace('.000Z', 'Z');
+export const isoTime = (instant: number): string => new Date(instant).toISOString();

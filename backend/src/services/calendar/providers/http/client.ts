@@ -5,7 +5,7 @@ import { GroupwareError, type ProviderOptions } from '../provider';
 import { networkFailure, statusFailure } from './failures';
 
 const MEGABYTE = 1024 * 1024;
-export const BODY_LIMIT = 20 * MEGABYTE;
+const BODY_LIMIT = 20 * MEGABYTE;
 const TIMEOUT_MS = 20 * SECOND;
 const REDIRECT_LIMIT = 5;
 const READS = ['GET', 'PROPFIND', 'REPORT'];
@@ -36,7 +36,7 @@ interface ClientSettings extends ProviderOptions {
   explain?: (reply: Reply) => GroupwareError | undefined;
 }
 
-export const tooLarge = (name: string): GroupwareError =>
+const tooLarge = (name: string): GroupwareError =>
   new GroupwareError('too_large', `${name} sent more than ${BODY_LIMIT / MEGABYTE} MB, the limit.`);
 
 export function parseJson(reply: Reply): unknown {
