@@ -1,0 +1,69 @@
+import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
+import * as Notifications from 'expo-notifications';
+import { AppState } from 'react-native';
+import { useSoundStatus } from '@/stores/door/sound-status';
+import type { AlarmDevice } from './alarm-device';
+import { CHIMES } from './chimes';
+import { prepareNotifications, scheduleNotification, wasShownBySystem } from './notifications';
+import { createTimers } from './timers';
+
+let player: AudioPlayer | undefined;
+
+async function playChime(volume: keyof typeof CHIMES) {
+  await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'duckOthers' });
+  player?.release();
+  player = createAudioPlayer(CHIMES[volume]);
+  player.play();
+}
+
+/** A timer rings the alarm while the app is on screen, and a local notification while it is not. */
+export function createAlarm(onDue: () => void): AlarmDevice {
+  const timers = createTimers(onDue);
+  const notePermission = (granted: boolean) =>
+    useSoundStatus.setState({ notificationsRefused: !granted });
+
+  // One call at a time, so a cancel never overtakes the notification that it is meant for.
+  let last: Promise<unknown> = prepareNotifications().then(notePermission, console.error);
+  const inTurn = (work: () => Promise<unknown>) => (last = last.then(work).catch(console.error));
+
+  function cancel(bookingId: string) {
+    timers.cancel(bookingId);
+    inTurn(() => Notifications.cancelScheduledNotificationAsync(bookingId));
+  }
+
+  return {
+    cancel,
+
+    cancelAll() {
+      timers.cancelAll();
+      inTurn(Notifications.cancelAllScheduledNotificationsAsync);
+    },
+
+    schedule(bookingId, at, notice) {
+      timers.schedule(bookingId, at);
+      inTurn(async () => {
+        const { granted } = await Notifications.getPermissionsAsync();
+        notePermission(granted);
+        if (!granted) return;
+        // One left from this meeting's earlier end would pass for the new one having rung.
+        await Notifications.dismissNotificationAsync(bookingId);
+        await scheduleNotification(bookingId, at, notice);
+      });
+    },
+
+    ring(bookingId, volume) {
+      const leftToSystem =
+        AppState.currentState === 'background' && !useSoundStatus.getState().notificationsRefused;
+      if (leftToSystem) return timers.cancel(bookingId);
+      cancel(bookingId);
+      if (volume === 'off') return;
+      // Outside the line of calls, which an unanswered permission dialog holds up.
+      wasShownBySystem(bookingId)
+        .catch(() => false)
+        .then((hasSounded) => (hasSounded ? undefined : playChime(volume)))
+        .catch(console.error);
+    },
+
+    canSound: () => true,
+  };
+}

@@ -1,0 +1,81 @@
+import { LONGEST_WAIT_SECONDS, pollReply, SECOND } from '@doorplate/core';
+import type { DoorContext } from './context';
+import { backoff, startLoop, UNTIL_WOKEN } from './loop';
+import type { ServerLink } from './server-link';
+
+/** Keeps a server that answers every poll at once from being asked in a tight loop. */
+const SHORTEST_ROUND = 200;
+
+interface PollFacts {
+  /** Runs before each poll. */
+  prepare(): Promise<void>;
+  isWanted(): boolean;
+  /** Whether this door can vouch that nobody has checked in. Only then may a no-show be released. */
+  canVouch(): boolean;
+  awakeSince(): number;
+  isClockChecked(): boolean;
+  canSound(): boolean;
+}
+
+export function startPolling(
+  { ports, store, clock }: DoorContext,
+  link: ServerLink,
+  facts: PollFacts,
+) {
+  let failures = 0;
+  let mayWait = false;
+  let told: string | undefined;
+  const standing = () =>
+    [facts.isWanted(), facts.canVouch(), facts.isClockChecked(), facts.canSound()].join();
+
+  const loop = startLoop(ports, async (woken) => {
+    await facts.prepare();
+    told = standing();
+    if (!facts.isWanted()) {
+      mayWait = false;
+      return UNTIL_WOKEN;
+    }
+
+    const { snapshot } = store.getState();
+    const wait = snapshot && mayWait && facts.isClockChecked() ? LONGEST_WAIT_SECONDS : 0;
+    const held = wait * SECOND;
+    const sentAt = clock.now();
+    const query = {
+      ...(snapshot && { since: snapshot.version, wait }),
+      ...(!facts.canVouch() && { pending: 1 }),
+      awakeSince: new Date(facts.awakeSince()).toISOString(),
+      appVersion: ports.appVersion,
+      canSound: facts.canSound() ? 1 : 0,
+    };
+    const answer = await link.sync(
+      { path: '/kiosk/bookings', query, reply: pollReply, patience: held, signal: woken },
+      held,
+    );
+
+    if (answer.kind === 'ok') {
+      failures = 0;
+      mayWait = true;
+      const tookNoTime = held > 0 && Math.abs(clock.now() - sentAt) < SHORTEST_ROUND;
+      return tookNoTime ? SHORTEST_ROUND : 0;
+    }
+    if (woken.aborted) return 0;
+    mayWait = false;
+    link.markUnreachable(Math.min(clock.now(), sentAt + held));
+    return backoff(++failures);
+  });
+
+  return {
+    /** Asks at once, without waiting for a change, to learn whether the server is there. */
+    probe() {
+      mayWait = false;
+      loop.wake();
+    },
+    /** Starts a new poll if the one that is waiting no longer tells the truth. */
+    update() {
+      if (told === undefined || told === standing()) return;
+      told = undefined;
+      loop.wake();
+    },
+    stop: loop.stop,
+  };
+}
