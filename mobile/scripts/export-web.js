@@ -2,6 +2,7 @@
 import { cpSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
+import { writeDoorWorker } from './door-worker.js';
 import { appFolder, runExpo } from './expo.js';
 
 const exported = path.join(appFolder, 'dist');
@@ -10,6 +11,7 @@ const served = path.join(appFolder, '../dist/web');
 runExpo('export', '--platform', 'web');
 rmSync(served, { recursive: true, force: true });
 cpSync(exported, served, { recursive: true });
+await writeDoorWorker(served);
 
 for (const name of readdirSync(served, { recursive: true })) {
   const file = path.join(served, name);

@@ -1,0 +1,37 @@
+import { View } from 'react-native';
+import { useDoor } from '@/hooks/door/use-door';
+import { DoorButton } from '../door-button';
+import { DoorText } from '../door-text';
+import { DoorSheet, type RoomSheetProps } from './door-sheet';
+
+export function EndSheet({ view, onClose }: RoomSheetProps) {
+  const door = useDoor();
+  const meeting = view.band.current;
+  if (!meeting) return null;
+  return (
+    <DoorSheet title="End this meeting?" onClose={onClose}>
+      {(held) => (
+        <>
+          <View className="gap-1 pb-2">
+            <DoorText size={22} weight="500" lines={2}>
+              {meeting.title}
+            </DoorText>
+            <DoorText size={20} tone="quiet" lines={0}>
+              The rest of its time is freed for others to book.
+            </DoorText>
+          </View>
+          <View className="flex-row flex-wrap gap-3">
+            <DoorButton grow label="Keep going" held={held} onPress={onClose} />
+            <DoorButton
+              grow
+              label="End meeting"
+              fill="busy"
+              held={held}
+              onPress={() => door.room()?.taps.endMeeting(meeting.id).then(onClose)}
+            />
+          </View>
+        </>
+      )}
+    </DoorSheet>
+  );
+}

@@ -1,0 +1,36 @@
+import { formatTime } from '@doorplate/core';
+import { useDoor, useDoorState } from '@/hooks/door/use-door';
+import { isOffline } from '@/stores/door/door-view';
+import { DoorText } from '../door-text';
+import { ChoiceTiles } from './choice-tiles';
+import { DoorSheet, type RoomSheetProps } from './door-sheet';
+
+export function ExtendSheet({ view: { band, schedule, extensions }, onClose }: RoomSheetProps) {
+  const door = useDoor();
+  const offline = useDoorState(isOffline);
+  const meeting = band.current;
+  if (!meeting) return null;
+  return (
+    <DoorSheet title="Extend the meeting" onClose={onClose}>
+      {(held) => (
+        <>
+          <DoorText size={20} tone="quiet" lines={3}>
+            {meeting.title} ends at {formatTime(meeting.end, schedule.settings)}.
+          </DoorText>
+          <ChoiceTiles
+            sign="+"
+            choices={extensions}
+            style={schedule.settings}
+            held={held}
+            onChoose={({ end }) => door.room()?.taps.extend(meeting.id, end).then(onClose)}
+          />
+          {offline && (
+            <DoorText size={17} tone="warn" lines={0}>
+              The door is offline. The extra time holds unless someone has booked it meanwhile.
+            </DoorText>
+          )}
+        </>
+      )}
+    </DoorSheet>
+  );
+}

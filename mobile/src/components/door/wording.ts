@@ -1,0 +1,50 @@
+import {
+  daysAround,
+  formatDate,
+  formatTime,
+  localDate,
+  MINUTE,
+  SECOND,
+  type ClockStyle,
+  type DoorBooking,
+} from '@doorplate/core';
+
+export const countOf = (count: number, noun: string): string =>
+  `${count} ${noun}${count === 1 ? '' : 's'}`;
+
+export const minutesUntil = (instant: number, now: number): number =>
+  Math.max(0, Math.ceil((instant - now) / MINUTE));
+
+/** '35 min' or '2 h 5 min'. */
+export function shortDuration(minutes: number): string {
+  const hours = Math.floor(minutes / 60);
+  return [hours && `${hours} h`, minutes % 60 && `${minutes % 60} min`].filter(Boolean).join(' ');
+}
+
+/** '35 minutes' or '2 hours 5 minutes'. */
+export function longDuration(minutes: number): string {
+  const hours = Math.floor(minutes / 60);
+  const parts = [hours && countOf(hours, 'hour'), minutes % 60 && countOf(minutes % 60, 'minute')];
+  return parts.filter(Boolean).join(' ');
+}
+
+/** '6:42'. */
+export function countdown(until: number, now: number): string {
+  const seconds = Math.max(0, Math.ceil((until - now) / SECOND));
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+}
+
+/** A time, with its day unless that is today. The midnight that ends today counts as today. */
+export function dayAndTime(instant: number, now: number, style: ClockStyle): string {
+  const today = daysAround(now, style.timezone);
+  const time = formatTime(instant, style);
+  if (today.start <= instant && instant <= today.end) return time;
+  return `${formatDate(localDate(instant, style.timezone), 'ddd D MMM')} ${time}`;
+}
+
+export const bookingTimes = (booking: DoorBooking, now: number, style: ClockStyle): string =>
+  booking.allDay
+    ? 'All day'
+    : `${dayAndTime(booking.start, now, style)}–${dayAndTime(booking.end, now, style)}`;
+
+export const joinDetails = (...details: string[]): string => details.filter(Boolean).join(' · ');
