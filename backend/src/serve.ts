@@ -49,7 +49,7 @@ export async function startServer(settings: Settings, clock = systemClock): Prom
     clock,
     logError,
   });
-  const app = createHttpApp(context, { webDir: WEB_DIR });
+  const app = createHttpApp(context, { webDir: WEB_DIR, trustProxy: settings.trustProxy });
   await app.listen({ host, port }).catch(async (error: NodeJS.ErrnoException) => {
     await closeContext(context);
     if (error.code !== 'EADDRINUSE') throw error;

@@ -4,6 +4,16 @@ import { StartError } from './errors';
 
 const portError = 'must be a whole number from 0 to 65535';
 
+const proxyError = 'must be true, or the addresses of your proxies, such as 127.0.0.1,10.0.0.0/8';
+const proxyAddress = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+const proxyList = z
+  .string()
+  .transform((list) => list.split(/[\s,]+/).filter(Boolean))
+  .refine(
+    (list) => list.every((each) => proxyAddress.safeParse(each).success && !each.endsWith('/0')),
+    proxyError,
+  );
+
 const variables = z.object({
   PORT: z.coerce
     .number(portError)
@@ -19,6 +29,7 @@ const variables = z.object({
     .optional(),
   SECRET_KEY: z.string().min(16, 'must have 16 characters or more').optional(),
   SETUP_TOKEN: z.string().optional(),
+  TRUST_PROXY: z.union([z.stringbool(), proxyList], proxyError).default(false),
 });
 
 export type Settings = ReturnType<typeof readSettings>;
@@ -43,5 +54,6 @@ export function readSettings(environment: NodeJS.ProcessEnv) {
     databaseUrl: data.DATABASE_URL,
     secretKey: data.SECRET_KEY,
     setupToken: data.SETUP_TOKEN,
+    trustProxy: data.TRUST_PROXY,
   };
 }

@@ -1,9 +1,10 @@
 import type { ErrorReply } from '@doorplate/core';
-import type { FastifyError, FastifyInstance } from 'fastify';
+import type { FastifyError, FastifyInstance, FastifyReply } from 'fastify';
 import type { Context } from '../context';
 import { invalidField, RequestError } from '../lib/errors';
+import { DATA_HEADERS } from './headers';
 
-const CODES: Record<number, string> = { 413: 'too_large', 429: 'too_many_requests' };
+const CODES: Record<number, string> = { 404: 'not_found', 413: 'too_large' };
 
 function asRefusal(error: FastifyError): RequestError | null {
   if (error instanceof RequestError) return error;
@@ -17,14 +18,25 @@ function asRefusal(error: FastifyError): RequestError | null {
     : null;
 }
 
+function sendRefusal(reply: FastifyReply, { status, code, message, field }: RequestError) {
+  return reply.status(status).send({ code, message, field } satisfies ErrorReply);
+}
+
+/** For an address that the router cannot read, which no hook or error handler sees. */
+export function refuseAddress(_error: unknown, _request: unknown, reply: FastifyReply): void {
+  const refusal = new RequestError(400, 'bad_request', 'That address is not valid');
+  void sendRefusal(reply.headers(DATA_HEADERS), refusal);
+}
+
 /** Every error leaves as `{code, message}`. */
 export function explainErrors(app: FastifyInstance, { logError }: Context): void {
   app.setErrorHandler<FastifyError>((error, _request, reply) => {
     const refusal = asRefusal(error);
     if (!refusal) logError(error);
-    const { status, code, message, field } =
-      refusal ?? new RequestError(500, 'server_error', 'The server could not do that. Try again');
-    return reply.status(status).send({ code, message, field } satisfies ErrorReply);
+    return sendRefusal(
+      reply,
+      refusal ?? new RequestError(500, 'server_error', 'The server could not do that. Try again'),
+    );
   });
   app.setNotFoundHandler(() => {
     throw new RequestError(404, 'not_found', 'There is nothing at this address');

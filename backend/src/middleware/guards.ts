@@ -32,8 +32,7 @@ async function identifyAdministrator(context: Context, request: FastifyRequest):
 export function guardRoutes(app: FastifyInstance, context: Context): void {
   app.decorateRequest('admin');
   app.decorateRequest('tablet');
-  app.addHook('onRequest', async (request, reply) => {
-    void reply.header('cache-control', 'no-store');
+  app.addHook('onRequest', async (request) => {
     const { access } = request.routeOptions.config;
     if (access === 'open' || request.is404) return;
     if (access === 'tablet')

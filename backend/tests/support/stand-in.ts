@@ -26,6 +26,7 @@ export interface StandInOptions {
   /** Where the Microsoft and Google adapters go. */
   cloud?;
   webDir?: string;
+  trustProxy?: boolean | string[];
 }
 
 /**
@@ -43,6 +44,7 @@ export async function startBareStandIn(options: StandInOptions = {}) {
   const onSet = () => context.watchers.wake(EVERY_ROOM);
   const clock = settableClock(now, { running: options.running, onSet });
   let failure: { mode: Failure; paths: RegExp } | null = null;
+  const routes = [];
   let context, app;
 
   const failureFor = (request) =>
@@ -57,7 +59,9 @@ export async function startBareStandIn(options: StandInOptions = {}) {
       logError: (error) => errors.push(error),
       cloud: options.cloud,
     });
-    app = createHttpApp(context, { webDir });
+    app = createHttpApp(context, { webDir, trustProxy: options.trustProxy });
+    routes.length = 0;
+    app.addHook('onRoute', (route) => routes.push(route));
     app.addHook('onRequest', async (request, reply) => {
       const mode = failureFor(request);
       if (typeof mode === 'number') return reply.status(mode).send(FAILURE_REPLIES[mode]);
@@ -88,6 +92,8 @@ export async function startBareStandIn(options: StandInOptions = {}) {
     transport,
     /** What the server has logged. */
     errors,
+    /** The route table, as Fastify's options for each route. */
+    routes,
     client: (token?: string) => apiClient(transport, token),
     /** The running server's own parts. They are new after a restart. */
     internals: () => ({ context, app }),
