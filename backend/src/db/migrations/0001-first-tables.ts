@@ -132,6 +132,9 @@ create table room_events (
   detail text not null
 );
 create index room_events_by_booking on room_events ("bookingId");
+create index room_events_by_time on room_events ("orgId", at, seq);
+create index room_events_by_type on room_events ("orgId", type, at, seq);
+create index room_events_by_room on room_events ("roomId", at, seq, type);
 
 create table calendar_links (
   "orgId" text primary key references organisations,
