@@ -7,6 +7,7 @@ import type {
   Room,
   RoomEvent,
 } from '@doorplate/core';
+import type { DaySummary } from '@doorplate/core/usage';
 import type { Generated, Kysely, Selectable } from 'kysely';
 
 // Instants are epoch milliseconds, booleans 0 or 1 and JSON is text, so one set of queries serves
@@ -67,6 +68,9 @@ export interface Tables {
 
   bookings: Stored<Booking>;
   room_events: Stored<RoomEvent> & { seq: Generated<number> };
+  day_summaries: DaySummary & { roomId: string };
+  /** Rooms whose summaries are out of date, but for bookings that end by `doneUntil`. */
+  summary_rebuilds: { roomId: string; doneUntil: number | null };
 
   calendar_links: { orgId: string; provider: ProviderName; sealedLink: string };
   calendar_writes: {

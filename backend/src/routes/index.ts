@@ -4,6 +4,7 @@ import { calendarRoutes } from './calendar';
 import { deviceRoutes } from './devices';
 import { healthRoutes } from './health';
 import { kioskRoutes } from './kiosk';
+import { reportRoutes } from './reports';
 import { roomEventRoutes } from './room-events';
 import { roomRoutes } from './rooms';
 import { settingsRoutes } from './settings';
@@ -17,5 +18,6 @@ export const apiRoutes = [
   deviceRoutes,
   kioskRoutes,
   calendarRoutes,
+  reportRoutes,
   roomEventRoutes,
 ];

@@ -13,6 +13,7 @@ import type { Database } from '../db/tables';
 import { notFound } from '../lib/errors';
 import { isReadOnly } from './calendar/state';
 import { loadOrganisation } from './organisations';
+import { keepSummaries } from './reports/summaries';
 import { hasCalendar, type RoomAt } from './schedule';
 
 export interface LockedRoom extends RoomAt {
@@ -77,8 +78,8 @@ function announce(context: Context, roomId: string): void {
 }
 
 /**
- * The one way to change a room. Bookings, log and calendar writes are stored together, with the
- * room locked on both databases. `work` must make no network call.
+ * The one way to change a room. Bookings, summaries, log and calendar writes are stored together,
+ * with the room locked on both databases. `work` must make no network call.
  */
 export async function changeRoom<T>(
   context: Context,
@@ -107,6 +108,7 @@ export async function changeRoom<T>(
       async save({ bookings, log, writes }, before) {
         const beforeById = new Map(before.map((booking) => [booking.id, booking]));
         if (await saveBookings(locked, bookings, beforeById)) doorChanged = true;
+        await keepSummaries(locked, bookings, beforeById);
         await saveLog(locked, log);
         if (writes.length === 0 || !hasCalendar(locked) || isReadOnly(org.provider)) return;
         await queueWrites(locked, writes);

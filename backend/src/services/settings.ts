@@ -1,9 +1,11 @@
 import type { OrganisationSettings, SettingsChange } from '@doorplate/core';
+import { isSameWorkingTime } from '@doorplate/core/usage';
 import type { Context } from '../context';
 import { invalidField } from '../lib/errors';
 import { hashPin } from '../lib/passwords';
 import { importAllRooms } from './calendar/import';
 import { loadOrganisation } from './organisations';
+import { finishRebuild, orderRebuild } from './reports/rebuild';
 import { changeAllRooms } from './room-transaction';
 
 export async function updateSettings(
@@ -24,8 +26,10 @@ export async function updateSettings(
       .set({ ...after, workDays: JSON.stringify(after.workDays) })
       .where('id', '=', orgId)
       .execute();
+    if (!isSameWorkingTime(before, after)) await orderRebuild(trx, orgId);
     return { before, after };
   });
+  context.background.start(() => finishRebuild(context, orgId));
   // All-day and floating events lie elsewhere in the new zone.
   if (after.timezone !== before.timezone)
     context.background.start(() => importAllRooms(context, orgId));

@@ -1,7 +1,7 @@
 import { sql, type Kysely } from 'kysely';
 
 // Plain SQL that both databases accept. Instants are bigint, and booleans are integers.
-const statements = (serial: string) => `
+const statements = (serial: string, storedInKeyOrder: string) => `
 create table installation (id integer primary key, "setUpAt" bigint not null);
 
 create table organisations (
@@ -118,6 +118,19 @@ create index bookings_by_calendar_end on bookings ("roomId", "calendarEnd");
 create index bookings_by_state on bookings (state, "end", start);
 create unique index live_bookings_by_external_id on bookings ("roomId", "externalId")
   where state in ('scheduled', 'checked_in');
+create index released_occurrences
+  on bookings ("roomId", start, "seriesId", "bookedMinutes", "isPrivate")
+  where state = 'auto_cancelled' and "seriesId" is not null;
+
+create table day_summaries (
+  "roomId" text not null references rooms,
+  day integer not null,
+  tally text not null,
+  hours text,
+  primary key ("roomId", day)
+) ${storedInKeyOrder};
+
+create table summary_rebuilds ("roomId" text primary key references rooms, "doneUntil" bigint);
 
 create table room_events (
   seq ${serial} primary key,
@@ -161,6 +174,7 @@ create index calendar_writes_by_room on calendar_writes ("roomId")
 `;
 
 export async function createFirstTables(db: Kysely<unknown>, engine: 'sqlite' | 'postgres') {
-  const serial = engine === 'sqlite' ? 'integer' : 'bigserial';
-  for (const statement of statements(serial).split(';')) await sql.raw(statement).execute(db);
+  const script =
+    engine === 'sqlite' ? statements('integer', 'without rowid') : statements('bigserial', '');
+  for (const statement of script.split(';')) await sql.raw(statement).execute(db);
 }

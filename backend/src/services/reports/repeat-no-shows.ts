@@ -1,0 +1,61 @@
+import { PRIVATE_TITLE } from '@doorplate/core';
+import { FEWEST_REPEAT_NO_SHOWS, type DayRun, type UsageReport } from '@doorplate/core/usage';
+import { sql } from 'kysely';
+import type { Database } from '../../db/tables';
+import { slicesOf, type Reading } from './read-days';
+
+const LONGEST_LIST = 50;
+
+// Written out, because only then do the databases use the partial index.
+const selectReleasedOccurrences = (db: Database) =>
+  db
+    .selectFrom('bookings')
+    .where(sql<boolean>`state = 'auto_cancelled' and "seriesId" is not null`);
+
+async function findSeries({ db, time }: Reading, allRoomIds: string[], run: DayRun) {
+  const span = time.spanOf(run);
+  const found = [];
+  // A slice is longer than the longest range, so no series is cut in two.
+  for await (const { roomIds } of slicesOf(allRoomIds, run)) {
+    const series = await selectReleasedOccurrences(db)
+      .select(({ fn }) => [
+        'roomId',
+        'seriesId',
+        fn.countAll<number>().as('noShows'),
+        fn.sum<number>('bookedMinutes').as('wastedMinutes'),
+        fn.max('start').as('start'),
+        fn.max('isPrivate').as('isPrivate'),
+      ])
+      .where('roomId', 'in', roomIds)
+      .where('start', '>=', span.start)
+      .where('start', '<', span.end)
+      .groupBy(['roomId', 'seriesId'])
+      .having(({ fn }) => fn.countAll(), '>=', FEWEST_REPEAT_NO_SHOWS)
+      .execute();
+    found.push(...series);
+  }
+  return found.sort((a, b) => b.wastedMinutes - a.wastedMinutes || b.start - a.start);
+}
+
+export async function readRepeatNoShows(
+  reading: Reading,
+  roomNames: Map<string, string>,
+  run: DayRun,
+): Promise<Pick<UsageReport, 'repeatNoShows' | 'repeatNoShowCount'>> {
+  const all = await findSeries(reading, [...roomNames.keys()], run);
+  const listed = all.slice(0, LONGEST_LIST);
+  const latest = await selectReleasedOccurrences(reading.db)
+    .select(['id as bookingId', 'roomId', 'seriesId', 'start', 'title', 'organiserName'])
+    .where((eb) =>
+      eb.or(listed.map(({ roomId, seriesId, start }) => eb.and({ roomId, seriesId, start }))),
+    )
+    .execute();
+  const repeatNoShows = listed.flatMap(({ isPrivate, seriesId, ...series }) => {
+    const { roomId } = series;
+    const booking = latest.find((each) => each.roomId === roomId && each.seriesId === seriesId);
+    if (!booking) return [];
+    const title = isPrivate ? PRIVATE_TITLE : booking.title;
+    return { ...booking, ...series, title, roomName: roomNames.get(roomId) ?? '' };
+  });
+  return { repeatNoShows, repeatNoShowCount: all.length };
+}
