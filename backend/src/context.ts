@@ -40,11 +40,6 @@ export interface ContextOptions {
 export async function openContext(options: ContextOptions): Promise<Context> {
   const { database, clock, logError, cloud } = options;
   const db = await openDatabase(database, logError);
-  await migrate(db, database.engine).catch(async (error: unknown) => {
-    await db.destroy();
-    throw error;
-  });
-
   const secrets = new Secrets(options.secretKey);
   const background = new Background(logError);
   const watchers = new RoomWatchers();
@@ -55,7 +50,7 @@ export async function openContext(options: ContextOptions): Promise<Context> {
     setupToken: options.setupToken ?? secrets.setupToken,
     cluster:
       database.engine === 'postgres'
-        ? new PostgresCluster(database.url, (roomId) => watchers.wake(roomId))
+        ? new PostgresCluster(database.url, secrets.keyId, (roomId) => watchers.wake(roomId))
         : soleProcess,
     background,
     logError,
@@ -65,6 +60,13 @@ export async function openContext(options: ContextOptions): Promise<Context> {
     calendar: new CalendarState({ cloud, signal: background.signal }),
     onWritesQueued: (roomId) => background.start(() => writeBack(context, roomId)),
   };
+  try {
+    await context.cluster.join();
+    await migrate(db, database.engine);
+  } catch (error) {
+    await closeContext(context);
+    throw error;
+  }
   return context;
 }
 

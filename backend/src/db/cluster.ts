@@ -1,11 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import pLimit from 'p-limit';
 import type { Client } from 'pg';
+import { connectToPostgres } from './connection';
+import { markServing, refuseOtherKeys } from './locks';
 
 export const EVERY_ROOM = '*';
 
 /** What processes that share a database need from each other. */
 export interface Cluster {
+  /** Throws if this process must not serve beside the others. */
+  join(): Promise<void>;
   /** Tells the others that a room, or `EVERY_ROOM`, has changed. */
   announce(roomId: string): Promise<void>;
   /** True if this process holds the lock. It keeps it until it unlocks or dies. */
@@ -16,6 +20,7 @@ export interface Cluster {
 
 /** SQLite is served by one process. */
 export const soleProcess: Cluster = {
+  join: async () => {},
   announce: async () => {},
   tryLock: async () => true,
   unlock: async () => {},
@@ -32,24 +37,24 @@ export class PostgresCluster implements Cluster {
 
   constructor(
     private readonly url: string,
+    private readonly keyId: number,
     private readonly onChange: (roomId: string) => void,
   ) {}
 
   async #connect() {
-    const { default: pg } = await import('pg');
-    const client = new pg.Client({
-      connectionString: this.url,
-      connectionTimeoutMillis: 7000,
-      query_timeout: 7000,
-      keepAlive: true,
-    });
+    const client = await connectToPostgres(this.url);
     client.on('error', () => void this.#drop(client));
     client.on('notification', ({ payload = '' }) => {
       const [sender, roomId] = payload.split(' ');
       if (sender !== this.#self && roomId) this.onChange(roomId);
     });
-    await client.connect();
-    await client.query(`listen ${CHANNEL}`);
+    try {
+      await markServing(client, this.keyId);
+      await client.query(`listen ${CHANNEL}`);
+    } catch (error) {
+      await client.end();
+      throw error;
+    }
     // Changes made while nobody listened were missed.
     this.onChange(EVERY_ROOM);
     return { client, held: new Set<string>() };
@@ -69,6 +74,10 @@ export class PostgresCluster implements Cluster {
         throw error;
       });
     });
+  }
+
+  join(): Promise<void> {
+    return this.#use((client) => refuseOtherKeys(client, this.keyId));
   }
 
   async announce(roomId: string): Promise<void> {

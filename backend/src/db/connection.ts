@@ -1,15 +1,30 @@
 import type { Statement } from 'better-sqlite3';
 import { Kysely, PostgresDialect, SqliteDialect } from 'kysely';
+import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { StartError } from '../lib/errors';
+import { codeOf, reasonOf } from '../lib/log';
 import type { Database } from './tables';
 
 export type DatabaseLocation =
   { engine: 'sqlite'; file: string } | { engine: 'postgres'; url: string };
+export type Engine = DatabaseLocation['engine'];
 
 const PREPARED_STATEMENTS_LIMIT = 500;
+const POSTGRES_TIMEOUT_MS = 7000;
+
+/** A new file is private to its owner, and SQLite gives its journals the same rights. */
+export async function openSqliteFile(file: string, lockWaitMs = 5000) {
+  const { default: Sqlite } = await import('better-sqlite3');
+  if (file !== ':memory:' && !existsSync(file)) {
+    mkdirSync(path.dirname(file), { recursive: true, mode: 0o700 });
+    writeFileSync(file, '', { flag: 'a', mode: 0o600 });
+  }
+  return new Sqlite(file, { timeout: lockWaitMs });
+}
 
 async function openSqlite(file: string): Promise<Database> {
-  const { default: Sqlite } = await import('better-sqlite3');
-  const sqlite = new Sqlite(file);
+  const sqlite = await openSqliteFile(file);
   sqlite.pragma('journal_mode = WAL');
   // A check-in that we have acknowledged must survive a power cut.
   sqlite.pragma('synchronous = FULL');
@@ -18,6 +33,8 @@ async function openSqlite(file: string): Promise<Database> {
   // Kysely prepares every query anew, which takes longer than running most of ours.
   const prepared = new Map<string, Statement<unknown[]>>();
   const prepare = (sql: string) => {
+    // On a full disk SQLite rolls back by itself, and a second rollback's error would hide why.
+    if (sql === 'rollback' && !sqlite.inTransaction) return sqlite.prepare('select 1');
     if (prepared.size >= PREPARED_STATEMENTS_LIMIT) prepared.clear();
     const statement = prepared.get(sql) ?? sqlite.prepare(sql);
     prepared.set(sql, statement);
@@ -27,16 +44,67 @@ async function openSqlite(file: string): Promise<Database> {
   return new Kysely({ dialect: new SqliteDialect({ database }) });
 }
 
+const postgresOptions = (url: string) => ({
+  connectionString: url,
+  connectionTimeoutMillis: POSTGRES_TIMEOUT_MS,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
+});
+
+// So that PostgreSQL frees the locks of a machine that has lost power in half a minute, not hours.
+const NOTICE_DEAD_PEERS =
+  'set tcp_keepalives_idle = 10; set tcp_keepalives_interval = 5; set tcp_keepalives_count = 3';
+
+// Unheard, a connection that PostgreSQL drops would end the process. Its query fails by itself.
+const ignore = () => {};
+
+/** A connection outside the pool, for locks and notifications. */
+export async function connectToPostgres(url: string) {
+  const { default: pg } = await import('pg');
+  const client = new pg.Client({ ...postgresOptions(url), query_timeout: POSTGRES_TIMEOUT_MS });
+  client.on('error', ignore);
+  try {
+    await client.connect();
+    await client.query(NOTICE_DEAD_PEERS);
+    return client;
+  } catch (error) {
+    void client.end();
+    throw error;
+  }
+}
+
 async function openPostgres(url: string, onError: (error: unknown) => void): Promise<Database> {
   const { default: pg } = await import('pg');
   pg.types.setTypeParser(pg.types.builtins.INT8, Number);
   pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
-  const pool = new pg.Pool({ connectionString: url, connectionTimeoutMillis: 7000 });
-  // Unheard, a connection that PostgreSQL drops would end the process. Its query fails by itself.
+  const pool = new pg.Pool({
+    ...postgresOptions(url),
+    onConnect: (client) => client.on('error', ignore).query(NOTICE_DEAD_PEERS),
+  });
   pool.on('error', onError);
-  pool.on('connect', (client) => client.on('error', () => {}));
   return new Kysely({ dialect: new PostgresDialect({ pool }) });
 }
 
 export const openDatabase = (location: DatabaseLocation, onError: (error: unknown) => void) =>
   location.engine === 'sqlite' ? openSqlite(location.file) : openPostgres(location.url, onError);
+
+/** It never quotes the URL, which can hold a password. */
+export const nameOf = (location: DatabaseLocation): string =>
+  location.engine === 'sqlite' ? location.file : 'The PostgreSQL database in DATABASE_URL';
+
+function adviceFor({ engine }: DatabaseLocation, code: string): string {
+  if (code === 'ERR_INVALID_URL') return 'Percent-encode any # / ? or @ in its password';
+  if (engine === 'postgres') return 'Check the setting, and that PostgreSQL is running';
+  return /^SQLITE_(CORRUPT|NOTADB)/.test(code)
+    ? 'It is damaged: move it away, then restore a backup'
+    : 'DATA_DIR must be a folder that this user can write to, with free space';
+}
+
+/** For a `catch`, when a command first uses its database. */
+export const explainDatabaseFault =
+  (location: DatabaseLocation) =>
+  (error: unknown): never => {
+    if (error instanceof StartError) throw error;
+    const advice = adviceFor(location, codeOf(error));
+    throw new StartError(`${nameOf(location)} cannot be used (${reasonOf(error)}). ${advice}.`);
+  };
