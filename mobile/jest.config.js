@@ -16,6 +16,7 @@ const untranspiled = [
 function project(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   return {
+    displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/tests/**/*.test.{ts,tsx}'],
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/support/setup.js'],

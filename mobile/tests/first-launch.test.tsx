@@ -12,7 +12,7 @@ function serveAt(...origins) {
     if (url === 'http://portal.test/health') return new Response('<h1>Guest Wi-Fi</h1>');
     if (!origins.some((origin) => url === `${origin}/health`))
       throw new TypeError('Network request failed');
-    return new Response('{"status":"ok"}');
+    return new Response(JSON.stringify({ status: 'ok', name: 'doorplate', version: '1' }));
   });
 }
 

@@ -1,10 +1,8 @@
-import { SECOND } from '@doorplate/core';
-import { z } from 'zod';
+import { healthReply, SECOND } from '@doorplate/core';
 import { createHttp } from './http';
 
 const DEFAULT_PORT = 8080;
 const ADDRESS = /^(?:(https?):\/\/)?([\p{L}\d_.-]+|\[[\da-f:]+\])(:\d{1,5})?(?:[/?#]\S*)?$/u;
-const health = z.object({ status: z.literal('ok') });
 
 /** What a typed address can mean, the safest first. The path of a pasted link is dropped. */
 function readings(typed: string): string[] {
@@ -18,7 +16,7 @@ function readings(typed: string): string[] {
 
 const answers = (address: string) =>
   createHttp(() => address)
-    .json('/health', health, { timeoutMs: 5 * SECOND })
+    .json('/health', healthReply, { timeoutMs: 5 * SECOND })
     .then(
       () => true,
       () => false,
