@@ -7,6 +7,7 @@ import {
   type RoomFacts,
   type Schedule,
 } from '@doorplate/core';
+import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { bookingFromRow } from '../db/rows';
 import type { Database, Row } from '../db/tables';
@@ -74,12 +75,14 @@ export const reviewFactsOf = (at: RoomAt, bookings: readonly Booking[]): RoomFac
 export const selectBookings = (db: Database, roomId: string) =>
   db.selectFrom('bookings').selectAll().where('roomId', '=', roomId);
 
+/** Spelled out, so that the index of live bookings can serve it. */
+export const IS_LIVE = sql<boolean>`state in ('scheduled', 'checked_in')`;
+
+export const selectBookingsIn = (db: Database, roomId: string, span: Interval) =>
+  selectBookings(db, roomId).where('end', '>', span.start).where('start', '<', span.end);
+
 export async function bookingsIn(db: Database, roomId: string, span: Interval): Promise<Booking[]> {
-  const rows = await selectBookings(db, roomId)
-    .where('end', '>', span.start)
-    .where('start', '<', span.end)
-    .execute();
-  return rows.map(bookingFromRow);
+  return (await selectBookingsIn(db, roomId, span).execute()).map(bookingFromRow);
 }
 
 export async function findBooking(db: Database, roomId: string, id: string) {

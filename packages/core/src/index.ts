@@ -1,3 +1,4 @@
+export * from './group-by';
 export * from './rules/alarm';
 export * from './rules/band';
 export * from './rules/calendar-merge';

@@ -24,6 +24,7 @@ export const ceilToMinute = (instant: number): number => Math.ceil(instant / MIN
 export const lengthInMinutes = ({ start, end }: Interval): number =>
   Math.round((end - start) / MINUTE);
 
+const KNOWN_ZONES_LIMIT = 500;
 const wallFormats = new Map<string, Intl.DateTimeFormat>();
 
 // dayjs's own instant-to-zone conversion is slow, and an hour off when the host's zone changes.
@@ -39,6 +40,8 @@ function wallFormat(zone: string): Intl.DateTimeFormat {
       hour: '2-digit',
       minute: '2-digit',
     });
+    // A zone's name can be typed in any case, and each format is heavy.
+    if (wallFormats.size >= KNOWN_ZONES_LIMIT) wallFormats.clear();
     wallFormats.set(zone, format);
   }
   return format;
@@ -47,7 +50,7 @@ function wallFormat(zone: string): Intl.DateTimeFormat {
 export function isTimeZone(name: string): boolean {
   try {
     // Newer engines also take a bare offset, which has no summer time.
-    return /^[a-z]/i.test(name) && Boolean(new Intl.DateTimeFormat('en-US', { timeZone: name }));
+    return /^[a-z]/i.test(name) && Boolean(wallFormat(name));
   } catch {
     return false;
   }

@@ -5,12 +5,11 @@ import {
   type Interval,
   type UnreadableEvent,
 } from '@doorplate/core';
-import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { batchesOf, bookingFromRow } from '../../db/rows';
 import { fingerprint } from '../../lib/secrets';
 import { changeRoom, type LockedRoom } from '../room-transaction';
-import { factsOf, hasCalendar, selectBookings, validUntil } from '../schedule';
+import { factsOf, hasCalendar, IS_LIVE, selectBookings, validUntil } from '../schedule';
 import {
   explain,
   findLinkedRoom,
@@ -45,7 +44,7 @@ async function merge(locked: LockedRoom, read: CalendarRead, window: Interval): 
   for (const externalIds of batchesOf(newIds)) {
     const older = await selectBookings(trx, room.id)
       .where('externalId', 'in', externalIds)
-      .where(sql<boolean>`state in ('scheduled', 'checked_in')`)
+      .where(IS_LIVE)
       .execute();
     bookings.push(...older.map(bookingFromRow));
   }
@@ -63,28 +62,60 @@ export async function forgetCalendar(locked: LockedRoom): Promise<void> {
   await trx.updateTable('rooms').set(neverRead).where('id', '=', room.id).execute();
 }
 
-function storeRead(context: Context, source: LinkedRoom, read: CalendarRead, startedAt: number) {
+const syncColumns = (read: CalendarRead, window: Interval, startedAt: number, now: number) => ({
+  syncRunAt: now,
+  syncError: describeUnreadable(read.unreadable),
+  syncedAt: startedAt,
+  importedUntil: window.end,
+});
+
+/** The same read, merged into the same room, changes nothing. Then only its time is stored. */
+async function isAsLastMerged(
+  context: Context,
+  roomId: string,
+  mark: string,
+  sync: ReturnType<typeof syncColumns>,
+) {
+  const last = context.calendar.lastMerges.get(roomId);
+  if (last?.mark !== mark) return false;
+  const { numUpdatedRows } = await context.db
+    .updateTable('rooms')
+    .set(sync)
+    .where('id', '=', roomId)
+    .where('revision', '=', last.revision)
+    .where('importedUntil', '=', sync.importedUntil)
+    .executeTakeFirst();
+  return numUpdatedRows > 0;
+}
+
+/** Returns whether the stored bookings may now differ from before. */
+async function storeRead(
+  context: Context,
+  source: LinkedRoom,
+  read: CalendarRead,
+  mark: string,
+  startedAt: number,
+) {
   const window = importWindow(startedAt, source.timezone);
-  return changeRoom(context, source.id, async (locked) => {
+  const sync = syncColumns(read, window, startedAt, context.clock.now());
+  if (await isAsLastMerged(context, source.id, mark, sync)) return false;
+
+  const merged = await changeRoom(context, source.id, async (locked) => {
     const { trx, room, org, now } = locked;
     // Meanwhile the room may have left this calendar, or another process stored a later read.
     const isSameCalendar =
       room.resourceKey === source.resourceKey && org.timezone === source.timezone;
     const isOvertaken = room.syncedAt !== null && startedAt < room.syncedAt && room.syncedAt <= now;
-    if (!hasCalendar(locked) || !isSameCalendar || isOvertaken) return true;
+    if (!hasCalendar(locked) || !isSameCalendar || isOvertaken) return null;
 
     const changed = await merge(locked, read, window);
-    const sync = {
-      syncRunAt: now,
-      syncError: describeUnreadable(read.unreadable),
-      syncedAt: startedAt,
-      importedUntil: window.end,
-    };
     await trx.updateTable('rooms').set(sync).where('id', '=', room.id).execute();
     if (validUntil({ org, now, room: { ...room, ...sync } }) !== validUntil(locked))
       locked.refreshDoor();
-    return changed;
+    return { changed, revision: room.revision };
   });
+  if (merged) context.calendar.lastMerges.set(source.id, { mark, revision: merged.revision });
+  return merged?.changed ?? true;
 }
 
 async function readAndStore(context: Context, roomId: string): Promise<boolean> {
@@ -98,8 +129,9 @@ async function readAndStore(context: Context, roomId: string): Promise<boolean> 
       read: await provider.read(calendar, window),
       hasOwnMark: provider.changeMark !== undefined,
     }));
-    const changed = await storeRead(context, room, read, startedAt);
-    if (!hasOwnMark) state.marks.set(roomId, markOf(read));
+    const mark = markOf(read);
+    const changed = await storeRead(context, room, read, mark, startedAt);
+    if (!hasOwnMark) state.marks.set(roomId, mark);
     // The calendar could go back to how the old mark saw it, and the check would miss that.
     else if (changed) state.marks.delete(roomId);
     return true;

@@ -24,6 +24,8 @@ export class CalendarState {
   /** By room: what its calendar looked like when it was last imported, and when it was checked. */
   readonly marks = new Map<string, string>();
   readonly checkedAt = new Map<string, number>();
+  /** By room: the last read that was merged, and the revision at which it left the room. */
+  readonly lastMerges = new Map<string, { mark: string; revision: number }>();
   /** The share of the usual rate of checks. Throttling halves it, and it recovers by itself. */
   checkPace = 1;
 

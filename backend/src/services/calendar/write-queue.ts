@@ -68,7 +68,7 @@ async function drain(context: Context, roomId: string): Promise<boolean> {
 }
 
 /** Sends the room's due writes, unless another process is doing so. */
-export function writeBack(context: Context, roomId: string): Promise<void> {
+function writeRoomBack(context: Context, roomId: string): Promise<void> {
   const { cluster, calendar } = context;
   return calendar.writes.run(roomId, async () => {
     const lock = `calendar writes ${roomId}`;
@@ -79,12 +79,18 @@ export function writeBack(context: Context, roomId: string): Promise<void> {
   });
 }
 
+/** Takes its turn, so that a wave of releases floods neither the groupware nor the doors' database. */
+export const writeBack = (context: Context, ...roomIds: string[]): Promise<void> =>
+  forEachRoom(context, context.calendar.slots.writes, roomIds, (id) => writeRoomBack(context, id));
+
 export async function writeBackAllRooms(
   context: Context,
   orgId: string,
   { skipBackoff = false } = {},
 ) {
   const { db, clock, calendar } = context;
+  // Rooms that are waiting for their turn must not be queued again at every tick.
+  if (!skipBackoff && calendar.slots.writes.pendingCount > 0) return;
   const ownRooms = db.selectFrom('rooms').select('id').where('orgId', '=', orgId);
   if (skipBackoff) {
     const due = { nextAttemptAt: clock.now() };
@@ -100,5 +106,5 @@ export async function writeBackAllRooms(
   const roomIds = rows
     .map(({ roomId }) => roomId)
     .filter((id) => skipBackoff || !calendar.writes.isBusy(id));
-  await forEachRoom(context, calendar.slots.writes, roomIds, (id) => writeBack(context, id));
+  await writeBack(context, ...roomIds);
 }

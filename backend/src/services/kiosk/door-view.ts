@@ -10,20 +10,20 @@ import {
   type RoomFacts,
 } from '@doorplate/core';
 import type { Context } from '../../context';
+import { bookingFromRow } from '../../db/rows';
 import { loadOrganisation } from '../organisations';
 import {
-  bookingsIn,
+  IS_LIVE,
+  selectBookingsIn,
   doorSpan,
   doorVersion,
   reviewFactsOf,
   reviewSpan,
   scheduleOf,
 } from '../schedule';
-import type { Tablet } from './tablets';
 
 /** What a room's polls need, kept for as long as the room's revision stands. */
 export interface DoorView {
-  revision: number;
   builtAt: number;
   expiresAt: number;
   version: number;
@@ -35,7 +35,7 @@ export interface DoorView {
   facts: RoomFacts;
 }
 
-export type DoorViewCache = Map<string, DoorView>;
+export type DoorViewCache = Map<string, { revision: number; view: Promise<DoorView> }>;
 
 const VIEW_LIFETIME = 30 * MINUTE;
 
@@ -47,10 +47,14 @@ async function buildView({ db, clock }: Context, roomId: string): Promise<DoorVi
     .where('id', '=', roomId)
     .executeTakeFirstOrThrow();
   const at = { room, org: await loadOrganisation(db, room.orgId), now: clock.now() };
-  const bookings = await bookingsIn(db, roomId, reviewSpan(at));
-
   const span = doorSpan(at);
-  const shown = bookings.filter((each) => each.state !== 'cancelled' && overlaps(each, span));
+  const rows = await selectBookingsIn(db, roomId, reviewSpan(at))
+    .where((eb) => eb.or([eb('end', '>', span.start), IS_LIVE]))
+    .where('state', '!=', 'cancelled')
+    .execute();
+  const bookings = rows.map(bookingFromRow);
+
+  const shown = bookings.filter((each) => overlaps(each, span));
   const delivery = { version: doorVersion(at), horizon: span.end };
   const midnight = daysAround(at.now, at.org.timezone).end;
   const expiresAt = Math.min(at.now + VIEW_LIFETIME, midnight);
@@ -62,7 +66,6 @@ async function buildView({ db, clock }: Context, roomId: string): Promise<DoorVi
 
   return {
     ...delivery,
-    revision: room.revision,
     builtAt: at.now,
     expiresAt,
     midnight,
@@ -71,16 +74,21 @@ async function buildView({ db, clock }: Context, roomId: string): Promise<DoorVi
   };
 }
 
-export async function rebuildView(context: Context, roomId: string): Promise<DoorView> {
-  const view = await buildView(context, roomId);
-  context.doorViews.set(roomId, view);
+/** A view that is no older than the revision. A room's tablets share it, also while it is built. */
+export async function viewOf(
+  context: Context,
+  roomId: string,
+  revision: number,
+): Promise<DoorView> {
+  const { doorViews, clock } = context;
+  const cached = doorViews.get(roomId);
+  if (cached?.revision === revision) {
+    const view = await cached.view;
+    const now = clock.now();
+    if (view.builtAt <= now && now < view.expiresAt) return view;
+  }
+  const view = buildView(context, roomId);
+  doorViews.set(roomId, { revision, view });
+  view.catch(() => doorViews.delete(roomId));
   return view;
-}
-
-export async function viewFor(context: Context, tablet: Tablet): Promise<DoorView> {
-  const view = context.doorViews.get(tablet.roomId);
-  const now = context.clock.now();
-  const stands =
-    view?.revision === tablet.roomRevision && view.builtAt <= now && now < view.expiresAt;
-  return stands ? view : rebuildView(context, tablet.roomId);
 }

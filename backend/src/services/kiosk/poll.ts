@@ -1,8 +1,15 @@
-import { heartbeat, reviewBookings, SECOND, type PollQuery } from '@doorplate/core';
+import {
+  heartbeat,
+  reviewBookings,
+  SECOND,
+  type PollQuery,
+  type TabletPresence,
+} from '@doorplate/core';
 import type { Context } from '../../context';
+import { soleProcess } from '../../db/cluster';
 import { flag } from '../../db/rows';
 import { reviewRoom } from '../review';
-import { rebuildView, viewFor, type DoorView } from './door-view';
+import { viewOf, type DoorView } from './door-view';
 import { identifyTablet, type Tablet } from './tablets';
 
 // Replies are JSON text, put together from the view's own.
@@ -25,18 +32,22 @@ export function noteContact({ presence, clock }: Context, { id }: Tablet): void 
 /** The tablet has the current snapshot, or is about to get it. Acts on what that means. */
 async function deliver(
   context: Context,
-  tablet: Tablet,
+  { id, roomId, roomRevision }: Tablet,
   heard: { askedAt: number | null; awakeSince: number; replaces?: number },
 ): Promise<DoorView> {
-  const view = await viewFor(context, tablet);
-  const now = context.clock.now();
-  const { replaces } = heard;
+  const { db, clock, presence, cluster } = context;
+  const view = await viewOf(context, roomId, roomRevision);
+  const facts = { ...view.facts, now: clock.now() };
+  const delivery = { version: view.version, horizon: view.horizon, replaces: heard.replaces };
+  const dueWith = (tablets: TabletPresence[]) => reviewBookings(facts, tablets, delivery).bookings;
+
   // Other tablets can only hold a change back, so this one alone shows whether any is possible.
-  const alone = [{ ...heard, lastSeenAt: now }];
-  const delivery = { version: view.version, horizon: view.horizon, replaces };
-  if (reviewBookings({ ...view.facts, now }, alone, delivery).bookings.length === 0) return view;
-  await reviewRoom(context, tablet.roomId, { recipient: { deviceId: tablet.id, replaces } });
-  return rebuildView(context, tablet.roomId);
+  if (dueWith([{ ...heard, lastSeenAt: facts.now }]).length === 0) return view;
+  // The room's other tablet may ask another process, which must know that this one has asked.
+  if (cluster !== soleProcess) await presence.store(db, [id]);
+  const due = dueWith(await presence.tablets(db, 'roomId', roomId));
+  if (due.length === 0) return view;
+  return viewOf(context, roomId, await reviewRoom(context, roomId, due, heard));
 }
 
 /** The whole snapshot, as the answer to something that the tablet did. */
@@ -81,5 +92,10 @@ export async function answerPoll(context: Context, tablet: Tablet, query: PollQu
   );
   // This reply may never arrive, so it counts as received only at the tablet's next request.
   const stillPaired = await identifyTablet(context, tablet.secretHash);
-  return reply(context, stillPaired, await viewFor(context, stillPaired), since);
+  return reply(
+    context,
+    stillPaired,
+    await viewOf(context, tablet.roomId, stillPaired.roomRevision),
+    since,
+  );
 }

@@ -1,3 +1,4 @@
+import { groupBy } from '../group-by';
 import type { Booking } from '../schemas/booking';
 import { organiserName, PRIVATE_TITLE, publicTitle } from '../text';
 import { lengthInMinutes, overlaps, SECOND, type Interval } from '../time';
@@ -92,16 +93,6 @@ function isLeftOverFrom(past: Booking, entry: CalendarEntry, now: number): boole
   // An entry that left the calendar and is back was reinstated. A hold of ours may just be late.
   const neverLeft = past.inCalendar || past.holdKey !== null;
   return neverLeft && isSameSlot(past, entry);
-}
-
-function groupBy<T>(items: readonly T[], keysOf: (item: T) => (string | null)[]): Map<string, T[]> {
-  const groups = new Map<string, T[]>();
-  for (const item of items) {
-    for (const key of keysOf(item)) {
-      if (key !== null) groups.set(key, [...(groups.get(key) ?? []), item]);
-    }
-  }
-  return groups;
 }
 
 const isUnchanged = (before: Booking, after: Booking) =>
