@@ -1,4 +1,11 @@
-import { daysAround, formatTime, freeUntil, SECOND, type DoorBooking } from '@doorplate/core';
+import {
+  BAND_LABELS,
+  daysAround,
+  formatTime,
+  freeUntil,
+  SECOND,
+  type DoorBooking,
+} from '@doorplate/core';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import ClockPlus from 'lucide-react-native/icons/clock-plus';
 import { useEffect, useState } from 'react';
@@ -11,7 +18,7 @@ import { useSettled } from '@/hooks/door/use-settled';
 import type { DoorView } from '@/stores/door/door-view';
 import { DoorButton } from './door-button';
 import { DoorText } from './door-text';
-import { countOf, minutesUntil } from './wording';
+import { countOf, joinDetails, minutesUntil } from './wording';
 
 type Lines = [headline: string, detail: string, after: string];
 
@@ -38,7 +45,7 @@ function wordsFor(meeting: DoorBooking | undefined, view: DoorView): Lines {
   }
   return [
     `${countOf(minutesUntil(meeting.end, view.minute), 'minute')} left`,
-    `${meeting.title} ends at ${formatTime(meeting.end, settings)}`,
+    `This meeting ends at ${formatTime(meeting.end, settings)}`,
     whatFollows(meeting, view),
   ];
 }
@@ -65,11 +72,12 @@ interface Props {
 
 /** Covers only the band, so the next group can still check in from the strip below it. */
 export function AlarmOverlay({ view, meeting, onExtend, onDismiss }: Props) {
-  const { px, radius, short, narrow } = useDoorLayout();
+  const { px, radius, short, narrow, portrait } = useDoorLayout();
   const lit = useFlash();
   const held = !useSettled('alarm');
   const [headline, detail, after] = wordsFor(meeting, view);
   useAnnouncement(`${headline}. ${detail}. ${after}`);
+  const size = px(short || portrait ? 50 : 68);
   const look = { large: true, held, grow: narrow };
   return (
     <View
@@ -82,16 +90,21 @@ export function AlarmOverlay({ view, meeting, onExtend, onDismiss }: Props) {
         style={{ borderRadius: radius / 2, padding: px(16), gap: px(short ? 12 : 28) }}
       >
         <View role="alert" className="w-full items-center" style={{ gap: px(4) }}>
+          {meeting && !short && (
+            <DoorText size={px(22, 15)} weight="500" tone="quiet">
+              {joinDetails(BAND_LABELS.in_use, meeting.title)}
+            </DoorText>
+          )}
           <View className="flex-row items-center" style={{ gap: px(18) }}>
-            <Icon glyph={BellRing} size={px(short ? 52 : 60)} tone="awaiting" />
-            <DoorText size={px(short ? 56 : narrow ? 54 : 64)} weight="700">
+            <Icon glyph={BellRing} size={size} tone="awaiting" />
+            <DoorText size={size} weight="700">
               {headline}
             </DoorText>
           </View>
           <DoorText size={px(27, 17)} weight="500" lines={short ? 1 : 2} className="text-center">
             {detail}
           </DoorText>
-          <DoorText size={px(23, 15)} tone="quiet" className="text-center">
+          <DoorText size={px(23, 15)} tone="quiet" lines={2} className="text-center">
             {after}
           </DoorText>
         </View>

@@ -6,7 +6,8 @@ import { TOUCH_TARGET, useDoorLayout } from '@/hooks/door/use-door-layout';
 import type { DoorView } from '@/stores/door/door-view';
 import { DoorText } from './door-text';
 
-const LONG_NAME = 20;
+/** How many letters of a name fit beside the clock, at full size. */
+const LINE_LENGTH = 22;
 const UNLOCK_PRESS = 800;
 
 export function Capacity({ seats, size }: { seats: number; size: number }) {
@@ -28,7 +29,8 @@ export function Capacity({ seats, size }: { seats: number; size: number }) {
 export function RoomHeader({ view, onUnlock }: { view: DoorView; onUnlock: () => void }) {
   const { px, portrait } = useDoorLayout();
   const { room, settings } = view.schedule;
-  const isLong = room.name.length > (portrait ? LONG_NAME / 2 : LONG_NAME);
+  const lines = Math.ceil(room.name.length / (portrait ? LINE_LENGTH / 2 : LINE_LENGTH));
+  const nameSize = lines > 3 ? px(21, 14) : lines > 1 ? px(28, 18) : px(44, 26);
   return (
     <View className="flex-row items-center" style={{ gap: px(18), paddingHorizontal: px(4) }}>
       <Pressable
@@ -40,7 +42,7 @@ export function RoomHeader({ view, onUnlock }: { view: DoorView; onUnlock: () =>
         className="shrink justify-center"
         style={{ minHeight: px(64, TOUCH_TARGET), minWidth: TOUCH_TARGET }}
       >
-        <DoorText role="heading" size={isLong ? px(28, 18) : px(44, 26)} weight="700" lines={2}>
+        <DoorText role="heading" size={nameSize} weight="700" lines={3}>
           {room.name}
         </DoorText>
       </Pressable>
@@ -51,7 +53,7 @@ export function RoomHeader({ view, onUnlock }: { view: DoorView; onUnlock: () =>
         <DoorText size={px(portrait ? 17 : 20, 13)} tone="quiet">
           {formatDate(localDate(view.minute, settings.timezone))}
         </DoorText>
-        <DoorText testID="clock" size={px(portrait ? 40 : 46, 26)} weight="500">
+        <DoorText size={px(portrait ? 40 : 46, 26)} weight="500">
           {formatTime(view.minute, settings)}
         </DoorText>
       </View>

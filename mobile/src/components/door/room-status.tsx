@@ -4,7 +4,7 @@ import { useDoor, useDoorState } from '@/hooks/door/use-door';
 import { useDoorLayout } from '@/hooks/door/use-door-layout';
 import { useFreeRooms } from '@/hooks/door/use-free-rooms';
 import { useSettled } from '@/hooks/door/use-settled';
-import type { DoorView } from '@/stores/door/door-view';
+import { isInService, type DoorView } from '@/stores/door/door-view';
 import { AlarmOverlay } from './alarm-overlay';
 import { Band } from './band/band';
 import { FreeRooms } from './free-rooms';
@@ -32,9 +32,11 @@ function SidePanels({ view }: { view: DoorView }) {
   // The band answers a tap first, and the timeline catches up.
   const later = useDeferredValue(view);
   const freeRooms = useFreeRooms(view.band.state !== 'vacant' || view.useNow.length === 0);
+  const knowsToday = later.band.state !== 'unavailable';
+  if (!knowsToday && freeRooms.length === 0) return null;
   return (
-    <View style={portrait ? { gap, flex: 5, flexDirection: 'row' } : { gap, width: sideWidth }}>
-      {later.band.state !== 'unavailable' && <Timeline view={later} />}
+    <View style={portrait ? { gap, flex: 6, flexDirection: 'row' } : { gap, width: sideWidth }}>
+      {knowsToday && <Timeline view={later} />}
       {freeRooms.length > 0 && <FreeRooms rooms={freeRooms} style={view.schedule.settings} />}
     </View>
   );
@@ -48,7 +50,10 @@ export function RoomStatus({ view }: { view: DoorView }) {
   const held = !useSettled(`${situation} ${ringing?.until}`);
 
   const [sheet, setSheet] = useState<{ name: SheetName; situation: string } | null>(null);
-  const open = (name: SheetName) => setSheet({ name, situation });
+  function open(name: SheetName) {
+    door.dismissAlarm();
+    setSheet({ name, situation });
+  }
   const outdated = sheet?.name !== 'admin' && sheet?.situation !== situation;
   if (sheet && (outdated || ringing)) setSheet(null);
 
@@ -59,10 +64,6 @@ export function RoomStatus({ view }: { view: DoorView }) {
 
   const ending = view.schedule.bookings.find(({ id }) => id === ringing?.bookingId);
   const canExtend = ending?.id === view.band.current?.id && view.extensions.length > 0;
-  function extendFromAlarm() {
-    door.dismissAlarm();
-    open('extend');
-  }
 
   const actions = { view, held, onOpen: open };
   return (
@@ -77,15 +78,13 @@ export function RoomStatus({ view }: { view: DoorView }) {
             <AlarmOverlay
               view={view}
               meeting={ending}
-              onExtend={canExtend ? extendFromAlarm : undefined}
+              onExtend={canExtend ? () => open('extend') : undefined}
               onDismiss={door.dismissAlarm}
             />
           ) : (
             <Band {...actions} />
           )}
-          {!['out_of_service', 'unavailable'].includes(view.band.state) && (
-            <NextStrip {...actions} />
-          )}
+          {isInService(view) && <NextStrip {...actions} />}
         </View>
         <SidePanels view={view} />
       </View>

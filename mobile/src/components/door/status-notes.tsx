@@ -7,14 +7,19 @@ import { useDoorState } from '@/hooks/door/use-door';
 import { useDoorLayout } from '@/hooks/door/use-door-layout';
 import { isCalendarStale, showsOfflineBanner, type DoorView } from '@/stores/door/door-view';
 import { useSoundStatus } from '@/stores/door/sound-status';
-import type { ColourName } from '@/theme/tokens';
+
 import { DoorText } from './door-text';
 import { dayAndTime, joinDetails } from './wording';
 
-function Note({ icon, tone, text }: { icon: Glyph; tone: ColourName; text: string }) {
+function Note({ icon, text, loud }: { icon: Glyph; text: string; loud?: boolean }) {
   const size = useDoorLayout().px(16, 13);
+  const tone = loud ? 'night' : 'quiet';
   return (
-    <View role="status" className="shrink flex-row items-center gap-2">
+    <View
+      role="status"
+      className={`shrink flex-row items-center gap-2 rounded-full px-3 ${loud ? 'bg-white' : ''}`}
+      style={{ paddingVertical: size / 8 }}
+    >
       <Icon glyph={icon} size={size} tone={tone} />
       <DoorText size={size} weight="500" tone={tone} className="shrink">
         {text}
@@ -38,14 +43,14 @@ export function StatusNotes({ view: { schedule, minute } }: { view: DoorView }) 
   const muted = useSoundStatus(({ blocked }) => blocked) && schedule.room.alarmVolume !== 'off';
   return (
     <View
-      className="flex-row flex-wrap content-center items-center justify-center gap-x-6"
-      style={{ minHeight: margin + px(14, 10) }}
+      className="flex-row flex-wrap content-center items-center justify-center "
+      style={{ minHeight: margin + px(16, 14) }}
     >
-      {offline && <Note icon={WifiOff} tone="warn" text={offline} />}
+      {offline && <Note icon={WifiOff} loud text={offline} />}
       {!offline && staleSince !== null && (
-        <Note icon={CalendarClock} tone="quiet" text={`Calendar last synced ${when(staleSince)}`} />
+        <Note icon={CalendarClock} text={`Calendar last synced ${when(staleSince)}`} />
       )}
-      {muted && <Note icon={VolumeX} tone="quiet" text="Tap to turn on sound" />}
+      {muted && <Note icon={VolumeX} text="Tap to turn on sound" />}
     </View>
   );
 }

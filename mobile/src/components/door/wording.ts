@@ -42,9 +42,11 @@ export function dayAndTime(instant: number, now: number, style: ClockStyle): str
   return `${formatDate(localDate(instant, style.timezone), 'ddd D MMM')} ${time}`;
 }
 
-export const bookingTimes = (booking: DoorBooking, now: number, style: ClockStyle): string =>
-  booking.allDay
-    ? 'All day'
-    : `${dayAndTime(booking.start, now, style)}–${dayAndTime(booking.end, now, style)}`;
+/** '10:00–11:00', '10:00–11:00 AM' or 'All day'. */
+export function bookingTimes(booking: DoorBooking, now: number, style: ClockStyle): string {
+  if (booking.allDay) return 'All day';
+  const range = [booking.start, booking.end].map((time) => dayAndTime(time, now, style)).join('–');
+  return range.replace(/( [AP]M)(–[\d:]+\1)$/, '$2');
+}
 
 export const joinDetails = (...details: string[]): string => details.filter(Boolean).join(' · ');

@@ -1,6 +1,6 @@
 import { doneReply, freeRoomList, SECOND, snapshot, type FreeRoom } from '@doorplate/core';
 import type { DoorState } from '@/stores/door/door-store';
-import { viewAt } from '@/stores/door/door-view';
+import { isInService, viewAt } from '@/stores/door/door-view';
 import type { AlarmDevice } from '../alarm/alarm-device';
 import { loadAlarmKeeper } from '../alarm/alarm-keeper';
 import { startQueue } from './action-queue';
@@ -15,7 +15,7 @@ const VIEW_INPUTS = ['snapshot', 'queue', 'lastSyncAt', 'visible', 'drawn'] as c
 
 /** Whether someone standing at the door could check in. */
 const isUsable = ({ visible, drawn, view }: DoorState) =>
-  visible && drawn && !!view && !['out_of_service', 'unavailable'].includes(view.band.state);
+  visible && drawn && view !== null && isInService(view);
 
 /** Runs a paired door from what it has stored, for as long as its secret holds. */
 export async function startRoomSession(

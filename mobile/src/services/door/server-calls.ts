@@ -2,7 +2,7 @@ import type { z } from 'zod';
 import { ServerRefusal, TIMEOUT_MS, type Call as HttpCall } from '../http';
 import type { DoorPorts } from './ports';
 
-const REFUSING_STATUSES = [400, 409, 422];
+const BROKEN_RULE = [409, 422];
 const UNKNOWN_TO_SERVER = ['device_unknown', 'pairing_unknown'];
 
 export type Answer<T> =
@@ -30,7 +30,7 @@ export async function callServer<T>(
   } catch (error) {
     if (!(error instanceof ServerRefusal)) return { kind: 'unreachable' };
     if (error.status === 401 && UNKNOWN_TO_SERVER.includes(error.code)) return { kind: 'unknown' };
-    if (REFUSING_STATUSES.includes(error.status)) return { kind: 'refused', error };
-    return { kind: 'unreachable' };
+    const isFinal = BROKEN_RULE.includes(error.status) || error.code === 'invalid';
+    return isFinal ? { kind: 'refused', error } : { kind: 'unreachable' };
   }
 }

@@ -48,6 +48,9 @@ export function viewAt(state: DoorState, awakeSince: number, now: number): DoorV
   };
 }
 
+export const isInService = ({ band: { state } }: DoorView): boolean =>
+  state !== 'out_of_service' && state !== 'unavailable';
+
 export const isOffline = (state: DoorState): boolean => state.unreachableSince !== null;
 
 export const showsOfflineBanner = ({ unreachableSince, now }: DoorState): boolean =>

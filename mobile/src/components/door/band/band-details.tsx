@@ -22,7 +22,10 @@ function describe({ band, schedule: { settings }, minute }: DoorView): [string, 
     return ['Free for the rest of the day', ''];
   }
   const time = formatTime(freeUntil, settings);
-  return [`Free until ${time}`, longDuration(minutesUntil(freeUntil, minute))];
+  const left = longDuration(minutesUntil(freeUntil, minute));
+  // Check in is on offer, so say for what.
+  const [arriving] = band.openForCheckIn;
+  return [`Free until ${time}`, arriving ? `In ${left}: ${arriving.title}` : left];
 }
 
 function Progress({ meeting: { start, end }, now }: { meeting: DoorBooking; now: number }) {
@@ -40,33 +43,37 @@ function Progress({ meeting: { start, end }, now }: { meeting: DoorBooking; now:
   );
 }
 
-function ReleasedNote({ title }: { title: string }) {
+function ReleasedNote({ time }: { time: string }) {
   const { px, short } = useDoorLayout();
   const size = px(20, 14);
   return (
     <View
       role="status"
       className="max-w-full flex-row gap-2.5 self-start rounded-full bg-night"
-      style={{ marginTop: short ? 0 : px(8), paddingHorizontal: size, paddingVertical: size / 3 }}
+      style={{
+        marginTop: short ? 0 : px(8),
+        paddingHorizontal: size,
+        paddingVertical: short ? 1 : size / 3,
+      }}
     >
       <DoorText size={size} weight="700" className="shrink-0">
         Released
       </DoorText>
       <DoorText size={size} className="shrink">
-        Nobody checked in to {title}
+        Nobody checked in for {time}
       </DoorText>
     </View>
   );
 }
 
 export function BandDetails({ view, ink }: { view: DoorView; ink: ColourName }) {
-  const { px, short } = useDoorLayout();
+  const { px, short, portrait } = useDoorLayout();
   const { state, current, justReleased } = view.band;
   const [title, detail] = describe(view);
   const titleSize = title.length > LONG_TITLE ? px(29, 19) : px(38, 22);
   return (
     <>
-      <DoorText size={titleSize} weight="500" tone={ink} lines={short ? 1 : 2}>
+      <DoorText size={titleSize} weight="500" tone={ink} lines={short ? 1 : portrait ? 3 : 2}>
         {title}
       </DoorText>
       {detail !== '' && (
@@ -75,7 +82,9 @@ export function BandDetails({ view, ink }: { view: DoorView; ink: ColourName }) 
         </DoorText>
       )}
       {state === 'in_use' && current && <Progress meeting={current} now={view.minute} />}
-      {state !== 'in_use' && justReleased && <ReleasedNote title={justReleased.title} />}
+      {state !== 'in_use' && justReleased && (
+        <ReleasedNote time={formatTime(justReleased.start, view.schedule.settings)} />
+      )}
     </>
   );
 }

@@ -12,17 +12,19 @@ import { BAND_LOOKS } from './band-looks';
 // In ems: an average bold letter, and the icon with the gap after it.
 const LETTER_WIDTH = 0.52;
 const ICON_WIDTH = 1.2;
+const LONGEST_LINE = 11;
 
 export function Band(props: BandActionsProps) {
   const { view } = props;
-  const { px, bandWidth, bandPadding, radius, short } = useDoorLayout();
+  const { px, bandWidth, bandPadding, radius, short, portrait } = useDoorLayout();
   const { fill, ink, icon } = BAND_LOOKS[view.band.state];
   const label = BAND_LABELS[view.band.state];
   useAnnouncement(label);
 
-  // As large as fits on one line, to be read from down the corridor.
-  const fitting = (bandWidth - 2 * bandPadding) / (label.length * LETTER_WIDTH + ICON_WIDTH);
-  const size = Math.floor(Math.min(px(short ? 68 : 100), fitting));
+  // As large as fits, to be read from down the corridor. Upright, a long label takes two lines.
+  const wraps = portrait && label.length > LONGEST_LINE;
+  const ems = (wraps ? LONGEST_LINE : label.length) * LETTER_WIDTH + ICON_WIDTH;
+  const size = Math.floor(Math.min(px(short ? 68 : 100), (bandWidth - 2 * bandPadding) / ems));
   return (
     <View
       testID="band"
@@ -42,6 +44,7 @@ export function Band(props: BandActionsProps) {
           lines={2}
           allowFontScaling={false}
           className="shrink"
+          style={wraps && { lineHeight: size * 1.15 }}
         >
           {label}
         </DoorText>

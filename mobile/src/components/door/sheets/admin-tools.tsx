@@ -19,8 +19,8 @@ function Facts({ view: { minute, schedule } }: { view: DoorView }) {
   const when = (instant: number | null) =>
     instant === null ? 'Never' : dayAndTime(instant, minute, schedule.settings);
   const facts = {
-    Server: joinDetails(serverAddress(), isOffline(state) ? 'offline' : 'online'),
-    'Last sync': when(state.lastSyncAt),
+    Server: serverAddress(),
+    'Last sync': joinDetails(when(state.lastSyncAt), isOffline(state) ? 'offline' : ''),
     'Calendar read': when(state.calendarSyncedAt),
     Queue: state.queue.length > 0 ? `${countOf(state.queue.length, 'action')} waiting` : 'Empty',
     'App version': devicePorts.appVersion,

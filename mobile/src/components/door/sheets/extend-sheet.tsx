@@ -14,8 +14,8 @@ export function ExtendSheet({ view: { band, schedule, extensions }, onClose }: R
     <DoorSheet title="Extend the meeting" onClose={onClose}>
       {(held) => (
         <>
-          <DoorText size={20} tone="quiet" lines={3}>
-            {meeting.title} ends at {formatTime(meeting.end, schedule.settings)}.
+          <DoorText size={20} tone="quiet" lines={0}>
+            It now ends at {formatTime(meeting.end, schedule.settings)}.
           </DoorText>
           <ChoiceTiles
             sign="+"

@@ -1,5 +1,6 @@
 import { formatTime, INSTANT_TITLE, TITLE_LIMIT } from '@doorplate/core';
 import { useState } from 'react';
+import { Field } from '@/components/ui/field';
 import { Input } from '@/components/ui/input';
 import { useDoor, useDoorState } from '@/hooks/door/use-door';
 import { TOUCH_TARGET } from '@/hooks/door/use-door-layout';
@@ -9,6 +10,7 @@ import { ChoiceTiles } from './choice-tiles';
 import { DoorSheet, type RoomSheetProps } from './door-sheet';
 
 const USUAL_MINUTES = 30;
+const LONGEST_NAME = 24;
 
 export function UseNowSheet({ view: { useNow, schedule }, onClose }: RoomSheetProps) {
   const door = useDoor();
@@ -28,9 +30,14 @@ export function UseNowSheet({ view: { useNow, schedule }, onClose }: RoomSheetPr
     onClose();
   }
 
+  const { name } = schedule.room;
   const confirm = `Book until ${formatTime(choice.end, schedule.settings)}`;
   return (
-    <DoorSheet title={`Use ${schedule.room.name} now`} typed={title} onClose={onClose}>
+    <DoorSheet
+      title={`Use ${name.length > LONGEST_NAME ? 'this room' : name} now`}
+      typed={title}
+      onClose={onClose}
+    >
       {(held) => (
         <>
           <ChoiceTiles
@@ -40,16 +47,18 @@ export function UseNowSheet({ view: { useNow, schedule }, onClose }: RoomSheetPr
             held={held || busy}
             onChoose={(chosen) => setMinutes(chosen.minutes)}
           />
-          <Input
-            label="Title (optional)"
-            placeholder={INSTANT_TITLE}
-            value={title}
-            onChangeText={setTitle}
-            maxLength={TITLE_LIMIT}
-            autoComplete="off"
-            enterKeyHint="done"
-            style={{ minHeight: TOUCH_TARGET, fontSize: 20, paddingHorizontal: 20 }}
-          />
+          <Field label="Title (optional)">
+            <Input
+              label="Title (optional)"
+              placeholder={INSTANT_TITLE}
+              value={title}
+              onChangeText={setTitle}
+              maxLength={TITLE_LIMIT}
+              autoComplete="off"
+              enterKeyHint="done"
+              style={{ minHeight: TOUCH_TARGET, fontSize: 20, paddingHorizontal: 20 }}
+            />
+          </Field>
           <DoorButton
             label={offline && !busy ? 'Needs a connection' : confirm}
             fill="white"

@@ -8,7 +8,7 @@ import { bookingTimes } from '../wording';
 import type { Block } from './day-plan';
 
 const PAST = { fill: 'raised', ink: 'quiet' } as const;
-const AHEAD = { fill: 'line', ink: 'ink' } as const;
+const AHEAD = { fill: 'quiet', ink: 'night' } as const;
 
 interface Props {
   block: Block;
@@ -32,6 +32,7 @@ export function TimelineBlock({ block, view, top, height, visibleFrom, size }: P
   const spare = height - 2 - line;
   const padding = Math.min(4, spare / 2);
   const scrolledOff = Math.max(0, Math.min(visibleFrom - top, spare - 2 * padding));
+  const lines = 1 + Math.max(0, Math.floor((spare - scrolledOff - 2 * padding) / line));
   return (
     <View
       accessible
@@ -41,7 +42,7 @@ export function TimelineBlock({ block, view, top, height, visibleFrom, size }: P
       style={{ top: top + 1, left: `${(100 * lane) / lanes}%`, width: `${100 / lanes}%` }}
     >
       <View
-        className="overflow-hidden rounded-md px-2"
+        className={`overflow-hidden rounded-md ${lanes > 2 ? 'px-1' : 'px-2'}`}
         style={{
           height: Math.max(3, height - 2),
           paddingTop: Math.max(0, padding + scrolledOff),
@@ -49,11 +50,17 @@ export function TimelineBlock({ block, view, top, height, visibleFrom, size }: P
         }}
       >
         {spare >= 0 && (
-          <DoorText size={size} weight="600" tone={ink} allowFontScaling={false}>
+          <DoorText
+            size={size}
+            weight="600"
+            tone={ink}
+            lines={lanes > 1 ? lines : 1}
+            allowFontScaling={false}
+          >
             {booking.title}
           </DoorText>
         )}
-        {lanes === 1 && spare - scrolledOff >= line + 2 * padding && (
+        {lanes === 1 && lines > 1 && (
           <DoorText size={size - 1} tone={ink} allowFontScaling={false}>
             {times}
           </DoorText>

@@ -18,14 +18,15 @@ export const Timeline = memo(function Timeline({ view }: { view: DoorView }) {
 
   const size = px(14, 12);
   const inset = size;
-  const gutter = size * (schedule.settings.clockHours === 12 ? 3.7 : 3.4);
+  const gutter = size * (schedule.settings.clockHours === 12 ? 4 : 3.5);
   // The whole day if it fits. Otherwise tall enough to label its short meetings, and it scrolls.
   const lengths = blocks.filter((each) => each.end > minute).map((each) => each.end - each.start);
-  const shortest = Math.max(SHORTEST_LABELLED, Math.min(HOUR / 2 + SHORTEST_LABELLED, ...lengths));
+  const shortest = Math.max(SHORTEST_LABELLED, Math.min(HOUR, ...lengths));
   const scale = Math.max((height - 2 * inset) / (end - start), (size * 1.25 + 4) / shortest);
   const topOf = (instant: number) => inset + (instant - start) * scale;
 
-  const followNow = Math.max(0, topOf(minute) - height / 4);
+  const fullHeight = topOf(end) + inset;
+  const followNow = Math.max(0, Math.min(topOf(minute) - height / 4, fullHeight - height));
   useEffect(() => {
     scroller.current?.scrollTo({ y: followNow, animated: false });
   }, [followNow, minute]);
@@ -44,7 +45,7 @@ export const Timeline = memo(function Timeline({ view }: { view: DoorView }) {
         tabIndex={0}
         showsVerticalScrollIndicator={false}
         onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
-        contentContainerStyle={{ height: topOf(end) + inset }}
+        contentContainerStyle={{ height: fullHeight }}
       >
         {hours.map((hour) => (
           <View
