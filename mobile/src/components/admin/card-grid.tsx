@@ -30,6 +30,7 @@ export function CardGrid<Item extends { id: string }>({
 }: Props<Item>) {
   const [search, setSearch] = useState('');
   const { width, fontScale } = useWindowDimensions();
+  const searchable = items.length >= SEARCH_FROM || search !== '';
   const columns = Math.max(1, Math.min(3, Math.floor((width - 40) / (CARD_WIDTH * fontScale))));
   return (
     <FlatList
@@ -44,14 +45,12 @@ export function CardGrid<Item extends { id: string }>({
         <View style={{ width: `${100 / columns}%`, padding: 6 }}>{renderCard(item)}</View>
       )}
       ListHeaderComponent={
-        <View className="gap-3 px-1.5 pb-1.5 pt-0.5">
+        <View className={`gap-3 px-1.5 ${searchable || lead || refreshError ? 'py-1.5' : ''}`}>
           <Notice mood="warn">
             {refreshError && `This list may be out of date. ${refreshError.message}`}
           </Notice>
           {lead}
-          {(items.length >= SEARCH_FROM || search !== '') && (
-            <SearchBox label={searchLabel} value={search} onChangeText={setSearch} />
-          )}
+          {searchable && <SearchBox label={searchLabel} value={search} onChangeText={setSearch} />}
         </View>
       }
       ListEmptyComponent={

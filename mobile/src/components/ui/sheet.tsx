@@ -1,82 +1,25 @@
 import BottomSheet, {
-  BottomSheetFooter,
   BottomSheetScrollView,
-  type BottomSheetFooterProps,
-  type BottomSheetBackdropProps,
+  type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
-import X from 'lucide-react-native/icons/x';
-import { createContext, useContext, useRef, type ReactNode } from 'react';
-import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { Modal, Platform, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import Animated, { Easing, interpolate, useAnimatedStyle } from 'react-native-reanimated';
+import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ThemeScope, useColours } from '@/theme';
 import { durations, radii } from '@/theme/tokens';
-import { IconButton } from './button';
-import { Text } from './text';
+import { Backdrop, Footer, Header, SheetParts } from './sheet-parts';
 
 const SLIDE = { duration: durations.sheet, easing: Easing.out(Easing.cubic) };
 
-// The library remounts a part whose component changes, so the parts get their values from here.
-const SheetParts = createContext({
-  title: '',
-  large: false,
-  footer: null as ReactNode,
-  dismiss: () => {},
-});
-
-function Backdrop({ animatedIndex }: BottomSheetBackdropProps) {
-  const { dismiss } = useContext(SheetParts);
-  const fade = useAnimatedStyle(() => ({
-    opacity: interpolate(animatedIndex.value, [-1, 0], [0, 1], 'clamp'),
-  }));
-  return (
-    <Animated.View aria-hidden style={[StyleSheet.absoluteFill, fade]}>
-      <View
-        className="flex-1 bg-slate-950/60"
-        onStartShouldSetResponder={() => true}
-        onResponderRelease={dismiss}
-      />
-    </Animated.View>
-  );
-}
-
-function Header() {
-  const { title, large, dismiss } = useContext(SheetParts);
-  return (
-    <View className="pt-2">
-      <View className="h-1 w-10 self-center rounded-full bg-line" />
-      <View className={`flex-row items-center gap-2 pb-1 pr-2 ${large ? 'pl-7' : 'pl-5'}`}>
-        <Text
-          role="heading"
-          aria-level={2}
-          variant={large ? 'title' : 'heading'}
-          numberOfLines={2}
-          className="flex-1"
-        >
-          {title}
-        </Text>
-        <IconButton icon={X} label="Close" onPress={dismiss} className={large ? 'h-16 w-16' : ''} />
-      </View>
-    </View>
-  );
-}
-
-function Footer({ animatedFooterPosition }: BottomSheetFooterProps) {
-  const { footer } = useContext(SheetParts);
-  const { bottom } = useSafeAreaInsets();
-  return (
-    <BottomSheetFooter animatedFooterPosition={animatedFooterPosition}>
-      {footer ? (
-        <View className="gap-3 bg-card px-5 pt-3" style={{ paddingBottom: bottom + 20 }}>
-          {footer}
-        </View>
-      ) : (
-        <View style={{ height: bottom + 12 }} />
-      )}
-    </BottomSheetFooter>
-  );
-}
+// A browser scrolls even hidden overflow to reach a focused field, which would shift the sheet.
+// So on the web the library hides nothing (`detached`), and this frame clips. The frame also takes
+// the first focus, which keeps the keyboard down until a field is tapped.
+const onWeb = Platform.OS === 'web';
+const frame: object = onWeb
+  ? { tabIndex: -1, style: { flex: 1, overflow: 'clip', outlineStyle: 'none' } }
+  : { style: { flex: 1 } };
 
 interface SheetProps {
   title: string;
@@ -103,6 +46,8 @@ export function Sheet({
   children,
 }: SheetProps) {
   const sheet = useRef<BottomSheet>(null);
+  const scroller = useRef<BottomSheetScrollViewMethods>(null);
+  const [footerHeight, onFooterHeight] = useState(0);
   const colours = useColours();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
@@ -111,6 +56,10 @@ export function Sheet({
     onTouch?.();
     return false;
   };
+  // A new title is a new step, which starts at its top.
+  useEffect(() => {
+    scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [title]);
 
   return (
     <Modal
@@ -121,11 +70,12 @@ export function Sheet({
       aria-label={title}
       onRequestClose={dismiss}
     >
-      <GestureHandlerRootView style={{ flex: 1 }} onStartShouldSetResponderCapture={noticeTouch}>
+      <GestureHandlerRootView {...frame} onStartShouldSetResponderCapture={noticeTouch}>
         <ThemeScope>
-          <SheetParts value={{ title, large, footer, dismiss }}>
+          <SheetParts value={{ title, large, footer, dismiss, onFooterHeight }}>
             <BottomSheet
               ref={sheet}
+              detached={onWeb}
               accessible={false}
               accessibilityRole="none"
               accessibilityLabel={null}
@@ -147,11 +97,13 @@ export function Sheet({
                 borderTopRightRadius: radii.sheet,
               }}
             >
-              <BottomSheetScrollView
-                enableFooterMarginAdjustment
-                keyboardShouldPersistTaps="handled"
-              >
-                <View className={`gap-4 pb-3 pt-2 ${large ? 'px-7' : 'px-5'}`}>{children}</View>
+              <BottomSheetScrollView ref={scroller} keyboardShouldPersistTaps="handled">
+                <View
+                  className={`gap-4 pt-2 ${large ? 'px-7' : 'px-5'}`}
+                  style={{ paddingBottom: 24 + (footer ? footerHeight : insets.bottom) }}
+                >
+                  {children}
+                </View>
               </BottomSheetScrollView>
             </BottomSheet>
           </SheetParts>

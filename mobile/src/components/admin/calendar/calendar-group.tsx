@@ -1,5 +1,6 @@
 import type { CalendarStatus } from '@doorplate/core';
 import { useMutation } from '@tanstack/react-query';
+import Activity from 'lucide-react-native/icons/activity';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -25,7 +26,7 @@ import { SyncProblems } from './sync-problems';
 const BADGES = {
   ok: { label: 'Connected', mood: 'good', icon: CircleCheck },
   error: { label: 'Error', mood: 'bad', icon: CircleAlert },
-  never: { label: 'Linked', mood: 'quiet', icon: Clock },
+  never: { label: 'Not imported yet', mood: 'quiet', icon: Clock },
 } as const;
 
 export function CalendarGroup({ calendar, now }: { calendar: CalendarStatus; now: number }) {
@@ -56,13 +57,8 @@ export function CalendarGroup({ calendar, now }: { calendar: CalendarStatus; now
     <View className="gap-3">
       {provider ? (
         <RowGroup title="Calendar">
-          <Row
-            icon={CalendarDays}
-            label={provider.label}
-            detail={link.url}
-            trailing={<Badge {...BADGES[status]} />}
-            onPress={edit}
-          />
+          <Row icon={CalendarDays} label={provider.label} detail={link.url} onPress={edit} />
+          <Row icon={Activity} label="Status" trailing={<Badge {...BADGES[status]} />} />
           <Row
             icon={RefreshCw}
             label="Last import"

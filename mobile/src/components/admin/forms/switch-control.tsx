@@ -28,7 +28,7 @@ export function SwitchControl({
         trackColor={{ true: colours.accent, false: colours.edge }}
         thumbColor={colours.white}
         {...Platform.select<object>({
-          web: { activeThumbColor: colours.white, style: { height: 28 } },
+          web: { activeThumbColor: colours.white, style: { height: 24 } },
         })}
       />
     </View>

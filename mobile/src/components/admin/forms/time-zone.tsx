@@ -8,6 +8,16 @@ import { useTimeZones } from '@/hooks/use-settings';
 import { Loaded } from '../loaded';
 import { PickList } from './pick-list';
 
+// JavaScript lists these zones only by their old names, which nobody searches for.
+const RENAMED = [
+  'America/Nuuk',
+  'Asia/Ho_Chi_Minh',
+  'Asia/Kathmandu',
+  'Asia/Kolkata',
+  'Asia/Yangon',
+  'Europe/Kyiv',
+];
+
 export const deviceTimeZone = () => Intl.DateTimeFormat().resolvedOptions().timeZone;
 export const zoneLabel = (zone: string) => zone.replaceAll('_', ' ');
 
@@ -45,7 +55,9 @@ export function TimeZoneList({
       {({ timezones }) => (
         <PickList
           searchLabel="Search by city or region"
-          options={[...new Set([chosen, deviceTimeZone(), ...timezones])].map((value) => ({
+          options={[
+            ...new Set([chosen, deviceTimeZone(), ...[...RENAMED, ...timezones].sort()]),
+          ].map((value) => ({
             value,
             label: zoneLabel(value),
           }))}

@@ -22,7 +22,7 @@ function DoorDirections({ tone }: { tone: ColourName }) {
         {address}/door
       </Text>{' '}
       or the Doorplate app. It shows a code to enter here.
-      {onlyHere && ' That address works on this computer only; a tablet needs its network address.'}
+      {onlyHere && ' From another device, use this computer’s network address instead.'}
     </Text>
   );
 }
