@@ -1,9 +1,16 @@
-import { logFilter, rangeFilter, usageExportQuery, usageReport } from '@doorplate/core/usage';
+import {
+  filterChoices,
+  logFilter,
+  rangeFilter,
+  usageExportQuery,
+  usageReport,
+} from '@doorplate/core/usage';
 import type { FastifyReply } from 'fastify';
 import { Readable } from 'node:stream';
 import { logCsv, usageCsv } from '../services/reports/csv';
 import { logScope } from '../services/reports/log';
 import { readReport } from '../services/reports/report';
+import { readChoices } from '../services/reports/scope';
 import type { Routes } from './route-plugin';
 
 const tags = ['Reports'];
@@ -23,6 +30,15 @@ export const reportRoutes: Routes = async (app, { context }) => {
       response: { 200: usageReport },
     },
     handler: ({ admin, query }) => readReport(context, admin.orgId, query),
+  });
+
+  app.get('/reports/choices', {
+    schema: {
+      tags,
+      summary: "Read today's date and the rooms that a report can be narrowed to",
+      response: { 200: filterChoices },
+    },
+    handler: ({ admin }) => readChoices(context, admin.orgId),
   });
 
   app.get('/reports.csv', {

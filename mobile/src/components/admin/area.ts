@@ -5,3 +5,4 @@ export { SignInScreen } from './account/sign-in-screen';
 export { DevicesScreen } from './devices/devices-screen';
 export { RoomsScreen } from './rooms/rooms-screen';
 export { SettingsScreen } from './settings/settings-screen';
+export { ReportsScreen } from '../reports/reports-screen';

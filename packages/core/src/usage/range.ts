@@ -16,6 +16,12 @@ const rangeDate = calendarDate.regex(/^(19[7-9]|2\d\d)/, 'Give a date from 1970 
 export const rangeFilter = z.object({ from: rangeDate, to: rangeDate, roomId: id }).partial();
 export type RangeFilter = z.output<typeof rangeFilter>;
 
+export const filterChoices = z.object({
+  today: calendarDate,
+  rooms: z.array(z.object({ id, name: z.string() })).describe('Removed rooms too, at the end'),
+});
+export type FilterChoices = z.output<typeof filterChoices>;
+
 export const daysIn = ({ from, to }: DateRange): number => dayNumber(to) - dayNumber(from) + 1;
 
 export const daysUpTo = (to: string, days: number): DateRange => ({

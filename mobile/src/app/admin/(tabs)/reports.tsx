@@ -1,0 +1,3 @@
+import { adminScreen } from '@/components/shell/admin-screen';
+
+export default adminScreen('ReportsScreen');

@@ -1,0 +1,7 @@
+import type { Call } from './http';
+
+export interface CsvRequest {
+  path: string;
+  query: Call['query'];
+  fileName: string;
+}
