@@ -39,9 +39,10 @@ const decode = (bytes: string) =>
 function* unfoldedLines(file: Buffer): Generator<string> {
   let pending = '';
   for (const [line] of file.toString('latin1').matchAll(/[^\r\n]+/g)) {
-    const continues = (line[0] === ' ' || line[0] === '\t') && pending.trim() !== '';
-    if (!continues) yield decode(pending);
-    pending = continues ? pending + line.slice(1) : line;
+    const continues = (line[0] === ' ' || line[0] === '\t') && pending !== '';
+    // The empty lines give the caller a turn inside a long attachment.
+    yield continues ? '' : decode(pending);
+    pending = continues ? pending + line.slice(1) : line.trimStart();
   }
   yield decode(pending);
 }

@@ -37,7 +37,8 @@ export class OccurrenceEditor {
     for (const meeting of await findMeetings([calendar], slices)) {
       if (meeting.id !== (entry.seriesId ?? entry.externalId)) continue;
       const occurrence = (await occurrencesOf(meeting, clocks, entry, slices)).find(
-        (each) => externalIdOf(meeting, each) === entry.externalId && each.start === entry.start,
+        (each) =>
+          externalIdOf(meeting, each.key) === entry.externalId && each.start === entry.start,
       );
       if (occurrence) return new OccurrenceEditor(calendar, clocks, meeting, occurrence);
     }

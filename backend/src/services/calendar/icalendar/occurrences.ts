@@ -1,9 +1,12 @@
 import { overlaps, type Interval } from '@doorplate/core';
+import { UnreadableError } from '../providers/entries';
 import type { Slices } from '../providers/slices';
 import type { Clocks } from './clocks';
 import type { Component } from './document';
 import type { Meeting } from './meetings';
 import { occurrenceKey, Pattern } from './pattern';
+import { lineOf, linesOf } from './properties';
+import { parseRules } from './rules';
 import type { Length, Period, Stamp } from './stamps';
 import {
   changesLaterDates,
@@ -34,11 +37,16 @@ interface Override {
   original: Stamp;
 }
 
-/** Wall times that surely enclose the meeting. A series is taken to go on for ever. */
+/** Wall times that surely enclose the meeting. Only a plain series with an UNTIL is seen to end. */
 export function reachOf({ master, overrides }: Meeting): Interval {
-  if (!master || repeats(master) || overrides.length > 0)
+  if (!master || overrides.length > 0 || lineOf(master, 'RDATE')) {
     return { start: -Infinity, end: Infinity };
-  return roughSpan(periodOf(master), 0);
+  }
+  const { start, end } = roughSpan(periodOf(master), 0);
+  const lastDates = parseRules(linesOf(master, 'RRULE')).map(
+    ({ until }) => until?.wall ?? Infinity,
+  );
+  return { start, end: Math.max(end, ...lastDates.map((last) => last + end - start)) };
 }
 
 /** The meeting's occurrences that overlap the window, whether or not they block the room. */
@@ -47,6 +55,7 @@ export async function occurrencesOf(
   clocks: Clocks,
   window: Interval,
   slices: Slices,
+  onBrokenDate?: (key: string | null, event: Component, fault: UnreadableError) => void,
 ): Promise<Occurrence[]> {
   if (!overlaps(reachOf(meeting), window)) return [];
   const { master } = meeting;
@@ -68,8 +77,8 @@ export async function occurrencesOf(
   ) {
     const slot = { start: clocks.instantOf(startStamp), end: clocks.endOf(startStamp, length) };
     const key = keyOf(original);
-    if (!overlaps(slot, window) || pattern?.isExcluded(original)) found.delete(key);
-    else found.set(key, { ...slot, key, original, startStamp, event, hasOwnEvent });
+    if (!overlaps(slot, window) || pattern?.isExcluded(original)) return;
+    found.set(key, { ...slot, key, original, startStamp, event, hasOwnEvent });
   }
 
   const overrides = new Map<string | null, Override>();
@@ -108,11 +117,16 @@ export async function occurrencesOf(
     }
   }
 
-  for (const override of overrides.values()) {
+  for (const [key, override] of overrides) {
     if (slices.isSpent) await slices.next();
-    const period = periodOf(override.event);
-    if (!overlaps(roughSpan(period, usual ? roughly(usual) : 0), window)) continue;
-    add(override, period.start, lengthOf(period, clocks, usual), true);
+    try {
+      const period = periodOf(override.event);
+      if (!overlaps(roughSpan(period, usual ? roughly(usual) : 0), window)) continue;
+      add(override, period.start, lengthOf(period, clocks, usual), true);
+    } catch (error) {
+      if (!(error instanceof UnreadableError)) throw error;
+      onBrokenDate?.(key, override.event, error);
+    }
   }
   return [...found.values()];
 }

@@ -28,7 +28,7 @@ export interface FileRead extends CalendarRead {
   endsBy: number;
 }
 
-export const externalIdOf = ({ id }: Meeting, { key }: Occurrence): string =>
+export const externalIdOf = ({ id }: Meeting, key: string | null): string =>
   key === null ? id : `${id}/${key}`;
 
 export function checkEntryCount(count: number): void {
@@ -81,7 +81,7 @@ function entriesOf(
       ...details,
       start,
       end,
-      externalId: externalIdOf(meeting, occurrence),
+      externalId: externalIdOf(meeting, key),
       seriesId: key === null ? null : meeting.id,
       holdKey: key === null ? meeting.id : null,
       allDay: details.allDay || startStamp.form === 'date',
@@ -90,8 +90,7 @@ function entriesOf(
 }
 
 /** Its date lets an administrator find the event, whose title may be private. */
-function describeFault({ master, overrides }: Meeting, fault: UnreadableError): string {
-  const event = master ?? overrides[0];
+function describeFault(event: Component | undefined, fault: UnreadableError): string {
   const start = rawValue((event && lineOf(event, 'DTSTART')) ?? '');
   const date = /^(\d{4})(\d\d)(\d\d)/.exec(start)?.slice(1).join('-');
   return `An event${date ? ` that starts on ${date}` : ''} could not be read: ${fault.message}.`;
@@ -111,16 +110,19 @@ export async function readCalendar(
 
   for (const meeting of await findMeetings(calendars, slices)) {
     if (slices.isSpent) await slices.next();
+    const report = (key: string | null, event: Component | undefined, fault: UnreadableError) => {
+      const id = meeting.hasUid ? externalIdOf(meeting, key) : null;
+      read.unreadable.push({ id, reason: describeFault(event, fault) });
+      read.endsBy = Infinity;
+    };
     try {
-      const occurrences = await occurrencesOf(meeting, clocks, window, slices);
+      const occurrences = await occurrencesOf(meeting, clocks, window, slices, report);
       checkEntryCount(read.entries.length + occurrences.length);
       read.entries.push(...entriesOf(meeting, occurrences, identity));
       read.endsBy = Math.max(read.endsBy, reachOf(meeting).end);
     } catch (error) {
       if (!(error instanceof UnreadableError)) throw error;
-      const id = meeting.hasUid ? meeting.id : null;
-      read.unreadable.push({ id, reason: describeFault(meeting, error) });
-      read.endsBy = Infinity;
+      report(null, meeting.master ?? meeting.overrides[0], error);
     }
   }
   return read;

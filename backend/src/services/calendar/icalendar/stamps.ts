@@ -38,7 +38,7 @@ export function parseStamp(text: string, name: string, tzid = ''): Stamp {
 
 export function parseLength(text: string): Length {
   const parts =
-    /^\+?P(?:(\d{1,4})W)?(?:(\d{1,5})D)?T?(?:(\d{1,6})H)?(?:(\d{1,8})M)?(?:(\d{1,9})S)?$/i.exec(
+    /^\+?PT?(?:(\d{1,4})W)?(?:(\d{1,5})D)?T?(?:(\d{1,6})H)?(?:(\d{1,8})M)?(?:(\d{1,9})S)?$/i.exec(
       text.trim(),
     );
   if (!parts || !/\d/.test(text) || /^[^T]*M/i.test(text)) {
