@@ -82,6 +82,8 @@ describe.each([
             { timeout: 30_000 },
           )
           .toBe(true);
+        // A call that is still under way must not kill the next run.
+        steps = Infinity;
         groupware.intercept(null);
         if (killed) await server.restart('SIGKILL');
 

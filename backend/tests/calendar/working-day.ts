@@ -26,12 +26,12 @@ export function workingDay(startGroupware) {
 
     const { body } = await birch.act('12:20', 'instant_book', {
       end: at('12:50'),
-      title: 'Call; re: 会議, \\n',
+      title: 'Call; re: 会議, a\\b',
     });
     await birch.act('12:40', 'extend', { bookingId: body.bookings.at(-1).id, end: at('13:05') });
     await expectToday(slot('10:00', '11:05'), {
       ...slot('12:20', '13:05'),
-      subject: 'Call; re: 会議, \\n',
+      subject: 'Call; re: 会議, a\\b',
     });
 
     expect(await birch.doorAt('12:45')).toMatchObject([
