@@ -62,6 +62,15 @@ test('declines for this room only, says why, and does not cancel the meeting', a
   expect(file.split('\r\n').filter((line) => Buffer.byteLength(line) > 76)).toEqual([]);
 });
 
+test('frees the room although its attendee line is malformed', async () => {
+  const editor = await openDate(
+    vcalendar(event(...MONDAY, 'ATTENDEE;CN="Birch:birch@example.com')),
+  );
+  const file = await editor.release(BIRCH, 'Nobody came');
+  expect(file).not.toContain('CANCELLED');
+  expect(await slotsIn(file)).toEqual([]);
+});
+
 test('cancels an entry that did not invite the room', async () => {
   const editor = await openDate(vcalendar(event(...MONDAY, 'STATUS:CONFIRMED', 'TRANSP:OPAQUE')));
   const lines = linesOf(await editor.release(BIRCH, 'Nobody came'));

@@ -67,6 +67,7 @@ test.each([
   ['no start', event('SUMMARY:Secret'), 'a'],
   ['an end before its start', event('DTSTART:20260302T100000Z', 'DTEND:20260302T090000Z'), 'a'],
   ['a rule that is no rule', event(...MONDAY, 'RRULE:FREQ=Secret'), 'a'],
+  ['a thousand rules', event(...MONDAY, ...Array(1000).fill('RRULE:FREQ=HOURLY')), 'a'],
   ['a line with no colon', event(...MONDAY, 'RRULE FREQ=DAILY'), 'a'],
   ['no END line', event(...MONDAY).replace('END:VEVENT', 'SUMMARY:Secret'), 'a'],
   ['no BEGIN line', event(...MONDAY).replace('BEGIN:VEVENT', 'SUMMARY:Secret'), null],

@@ -1,4 +1,4 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { providerFor } from '../../src/services/calendar/providers';
 import { EDITABLE_OBJECTS, slotsAfter } from '../icalendar/edit-cases';
 import { vcalendar } from '../support/groupware/ical-meetings';
@@ -65,6 +65,21 @@ describe.each([
     expect(await mark()).not.toBe(before);
     await room.read();
     expect(downloads().map(({ body }) => body.match(/[\w-]+\.ics/g))).toEqual([[id]]);
+  });
+
+  test('stops listing a calendar whose mark has settled, until it changes', async () => {
+    const { room, groupware } = at;
+    vi.useFakeTimers({ toFake: ['performance'] });
+    onTestFinished(() => void vi.useRealTimers());
+    await room.book();
+    await room.read();
+    vi.advanceTimersByTime(3000);
+    await room.read();
+    groupware.requests.length = 0;
+    expect(await room.entries()).toHaveLength(1);
+    expect(groupware.requests).toHaveLength(1);
+    await room.book();
+    expect(await room.entries()).toHaveLength(2);
   });
 
   test('finds a past meeting again when an earlier window is asked for', async () => {

@@ -40,3 +40,7 @@ describe.each([
   writeContract(at);
   groupwareContract(at);
 });
+
+describe('microsoft, ignoring If-Match', () => {
+  writeContract(withRoom(() => startMicrosoftGroupware({ checksIfMatch: false })));
+});

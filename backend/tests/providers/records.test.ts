@@ -75,6 +75,14 @@ test('blocks every date that shares an id, and writes to none of them', async ()
   await expect(provider.writer.changeEnd(birch, entries[0], 0)).rejects.toThrow(/of its own/);
 });
 
+test('the change mark differs only after a change', async () => {
+  groupware.put(record);
+  const before = await provider.changeMark(birch, window);
+  expect(await provider.changeMark(birch, window)).toBe(before);
+  groupware.put({ ...record, subject: 'Retrospective' });
+  expect(await provider.changeMark(birch, window)).not.toBe(before);
+});
+
 test('the link test passes a refusal of the missing room, and fails a wrong token', async () => {
   await provider.testLink();
   const stranger = providerFor({ provider: 'records', url: groupware.url, token: 'wrong' });

@@ -21,7 +21,9 @@ function observance(block: Component): ((start: number) => Onset[]) | null {
   const instantOf = ({ wall, form }: Stamp) => (form === 'utc' ? wall : wall - from);
   const first = stampOn(lineOf(block, 'DTSTART'))?.wall ?? 0;
   const dates = linesOf(block, 'RDATE').flatMap(periodsOn);
-  const rules = parseRules(linesOf(block, 'RRULE'));
+  const rules = parseRules(linesOf(block, 'RRULE')).filter(
+    ({ parts }) => parts.get('FREQ') === 'YEARLY',
+  );
 
   return (start) => {
     const repeats = rules.flatMap((rule) => {

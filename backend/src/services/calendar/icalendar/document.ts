@@ -78,6 +78,7 @@ class Outline {
 
 /** The file's VCALENDAR blocks. It throws unless the file is iCalendar to its last line. */
 export async function parseCalendars(file: Buffer, slices = new Slices()): Promise<Component[]> {
+  if (file.length === 0) throw new GroupwareError('bad_reply', 'The calendar came back empty.');
   const outline = new Outline();
   for (const line of unfoldedLines(file)) {
     if (slices.isSpent) await slices.next();

@@ -98,6 +98,7 @@ export async function occurrencesOf(
       { event: master, original: pattern.first },
       ...ranges,
     ].entries()) {
+      if (slices.isSpent) await slices.next();
       const anchor = anchorOf(periodOf(event), pattern);
       const shift = anchor.wall - original.wall;
       const length = lengthOf(periodOf(event), clocks, usual);

@@ -4,6 +4,8 @@ import type { Component } from './document';
 // A line that says when an event happens counts even if malformed, so that it gets reported.
 const TIMING = /^(DTSTART|DTEND|DURATION|RRULE|RDATE|EXDATE|RECURRENCE-ID)$/;
 
+const PARAMETERS_LIMIT = 10_000;
+
 function isNamed(line: string, name: string): boolean {
   const after = line[name.length] ?? '';
   if (after === ':' || after === ';') return line.slice(0, name.length).toUpperCase() === name;
@@ -29,18 +31,24 @@ export const textOf = (block: Component, name: string): string =>
 export const keywordOf = (block: Component, name: string): string =>
   textOf(block, name).toUpperCase();
 
-/** A parameter's value, or '' if it is absent or malformed. */
-export function parameterOf(line: string, name: string): string {
+/** The library's errors quote the line, which may hold an address, so they go no further. */
+function parseLine(line: string) {
+  if (line === '' || line.length > PARAMETERS_LIMIT) return null;
   try {
-    const [, parameters] = ICAL.parse.property(line);
-    return String(parameters[name.toLowerCase()] ?? '');
+    return ICAL.parse.property(line);
   } catch {
-    return '';
+    return null;
   }
 }
 
+/** A parameter's value, or '' if it is absent or malformed. */
+export const parameterOf = (line: string, name: string): string =>
+  String(parseLine(line)?.[1][name.toLowerCase()] ?? '');
+
+/** A malformed line stays as it is. */
 export function withParameters(line: string, parameters: Record<string, string>): string {
-  const [name, known, ...value] = ICAL.parse.property(line);
+  const [name, known, ...value] = parseLine(line) ?? [];
+  if (!name) return line;
   const property = [name, { ...known, ...parameters }, ...value];
   return ICAL.stringify.property(property, ICAL.design.icalendar, true);
 }

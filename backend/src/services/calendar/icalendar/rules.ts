@@ -6,6 +6,8 @@ import { parseStamp, stampText, utcStamp, type Stamp } from './stamps';
 
 /** Enough for a daily meeting that has been counted out for fifty years. */
 const STEP_LIMIT = 20_000;
+const RULE_LIMIT = 8;
+const RULE_LENGTH_LIMIT = 2000;
 
 export interface Rule {
   /** Without COUNT and UNTIL. */
@@ -14,7 +16,12 @@ export interface Rule {
   until: Stamp | null;
 }
 
+const notValid = () =>
+  new UnreadableError('its repeat rule is not valid, or has too many dates to work out');
+
 export function parseRules(lines: string[]): Rule[] {
+  if (lines.length > RULE_LIMIT || lines.some((line) => line.length > RULE_LENGTH_LIMIT))
+    throw notValid();
   return lines
     .map((line) => rawValue(line).toUpperCase().replace(/\s/g, ''))
     .filter((text) => text !== '')
@@ -52,7 +59,7 @@ function expand(rule: Rule, first: number, span: Interval, count: number | null)
       .between(new Date(span.start), new Date(span.end), true)
       .map((time) => time.epochMilliseconds);
   } catch {
-    throw new UnreadableError('its repeat rule is not valid, or has too many dates to work out');
+    throw notValid();
   }
 }
 

@@ -60,7 +60,7 @@ export function periodsOn(line: string): Period[] {
     throw notValid(name);
   }
   const [, quoted, bare] =
-    /;TZID=(?:"([^"]*)|((?:\\.|[^;]){0,200}))/i.exec(line.slice(0, colon)) ?? [];
+    /;TZID=(?:"([^"]{0,200})|((?:\\.|[^;]){0,200}))/i.exec(line.slice(0, colon)) ?? [];
   const tzid = (quoted ?? bare ?? '').replace(/\\(?=[,;:])/g, '').trim();
   const values = line
     .slice(colon + 1)

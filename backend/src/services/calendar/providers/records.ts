@@ -10,7 +10,7 @@ import { z } from 'zod';
 import { isoTime, optionalText, parseItem, readItems } from './entries';
 import { GroupwareClient } from './http/client';
 import { ignoreGone, isFault } from './http/failures';
-import { storableId } from './ids';
+import { digest, storableId } from './ids';
 import { GroupwareError, type Provider, type ProviderOptions, type RoomCalendar } from './provider';
 
 interface RecordEntry extends CalendarEntry {
@@ -59,11 +59,11 @@ const blockingRecord = z.object({
 const coversWholeDays = ({ start, end }: Interval, zone: string) =>
   end - start >= 23 * HOUR && [start, end].every((edge) => daysAround(edge, zone).start === edge);
 
-const sameResource = (a: string, b: string) => a.trim().toLowerCase() === b.toLowerCase();
+const plainId = (id: string) => id.normalize('NFKC').trim().toLowerCase();
 
 function toEntry(item: unknown, calendar: RoomCalendar): RecordEntry | null {
   const { resourceId, status } = parseItem(recordHead, item);
-  if (resourceId && !sameResource(resourceId, calendar.resourceId)) return null;
+  if (resourceId && plainId(resourceId) !== plainId(calendar.resourceId)) return null;
   if (status === 'cancelled' || status === 'canceled') return null;
   const { externalId: recordId, status: _, ...record } = parseItem(blockingRecord, item);
   const externalId = storableId(recordId);
@@ -142,6 +142,9 @@ export function recordsProvider(
         if (!lacksRoom) throw error;
       }
     },
+
+    // The same bytes need no parsing.
+    changeMark: async ({ resourceId }, window) => digest((await list(resourceId, window)).body),
 
     async read(calendar, window) {
       const reply = await list(calendar.resourceId, window);
