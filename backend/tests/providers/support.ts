@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, beforeEach } from 'vitest';
 import { providerFor } from '../../src/services/calendar/providers';
+import type { GroupwareDriver } from '../support/groupware/driver';
 
 export const march = (day: number, time = '00:00') =>
   Date.parse(`2027-03-${String(day).padStart(2, '0')}T${time}Z`);
@@ -23,7 +24,7 @@ export const newHold = (fields = {}) => ({
 });
 
 /** A new room in the groupware, and an adapter aimed at it. */
-export async function openRoom(groupware, linkChanges = {}) {
+export async function openRoom(groupware: GroupwareDriver, linkChanges = {}) {
   const name = `Birch ${randomUUID().slice(0, 8)}`;
   const id = await groupware.addRoom(name);
   const provider = providerFor({ ...groupware.link, ...linkChanges }, groupware.options);

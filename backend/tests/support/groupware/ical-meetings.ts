@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import ICAL from 'ical.js';
 import { byStart, datesOf, ORGANISER_ADDRESS, withDefaults, type MeetingPlan } from './driver';
 
-export const icalTime = (time: number) => new Date(time).toISOString().replace(/[-:]|\.\d+/g, '');
+const icalTime = (time: number) => new Date(time).toISOString().replace(/[-:]|\.\d+/g, '');
 
 export const vevent = (...lines: string[]) => ['BEGIN:VEVENT', ...lines, 'END:VEVENT'].join('\r\n');
 

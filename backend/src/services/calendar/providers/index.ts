@@ -6,7 +6,7 @@ import { microsoftProvider } from './microsoft';
 import type { Provider, ProviderOptions } from './provider';
 import { recordsProvider } from './records';
 
-export type { CloudAddresses, ProviderOptions } from './provider';
+export type { ProviderOptions } from './provider';
 
 /** The adapter for a link. Keep it as long as the link, since it caches tokens and calendars. */
 export function providerFor(link: CalendarLink, options: ProviderOptions = {}): Provider {

@@ -80,7 +80,7 @@ export class GroupwareError extends Error {
 }
 
 /** Where Microsoft and Google answer. Tests aim these at stand-ins; they are never a setting. */
-export interface CloudAddresses {
+interface CloudAddresses {
   microsoftLogin?: string;
   microsoftGraph?: string;
   googleToken?: string;
