@@ -79,6 +79,7 @@ export const apiReferenceRoutes: FastifyPluginAsync = async (app) => {
       const page = await (await (viewer ??= loadViewer(app))).inject(url);
       if (page.headers.location) return reply.redirect('/docs/');
       if (page.statusCode !== 200) return reply.callNotFound();
+      void reply.header('cache-control', 'no-cache');
       return reply.type(String(page.headers['content-type'])).send(page.rawPayload);
     });
   }

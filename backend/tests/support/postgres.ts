@@ -33,8 +33,9 @@ export async function startPostgres({ durable = false } = {}) {
   await control('start');
   return {
     url: `postgres://postgres@127.0.0.1:${port}`,
-    /** As after a crash, with no clean shutdown. */
-    restart: () => control('-m', 'immediate', 'restart'),
+    /** With no clean shutdown. */
+    crash: () => control('-m', 'immediate', 'stop'),
+    start: () => control('start'),
     async stop() {
       await control('-m', 'immediate', 'stop');
       rmSync(folder, { recursive: true });

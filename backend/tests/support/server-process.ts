@@ -97,9 +97,9 @@ export async function startServerProcess(variables: Variables, options: LaunchOp
     errors: () => runs.map(({ stderr }) => stderr).join(''),
     kill,
     /** On the same port and data. It is stopped first if it still runs. */
-    async restart(signal?: NodeJS.Signals, nextOptions = options) {
+    async restart(signal?: NodeJS.Signals, changed: Variables = {}) {
       await kill(signal);
-      running = await launchServer({ ...variables, PORT: new URL(url).port }, nextOptions);
+      running = await launchServer({ ...variables, ...changed, PORT: new URL(url).port }, options);
       runs.push(running.printed);
     },
   };
