@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import { existsSync } from 'node:fs';
-import type { Engine } from '../db/connection';
+import { openSqliteFile } from '../db/connection';
 import { MIGRATIONS, ownTables } from '../db/migrate';
-import type { Database, Tables } from '../db/tables';
+import type { Database } from '../db/tables';
 import { StartError } from '../lib/errors';
 import { keyFileIn, readKeyFile, Secrets } from '../lib/secrets';
 import type { Settings } from '../lib/settings';
@@ -10,36 +10,40 @@ import { VERSION } from '../lib/version';
 import { writeBackup, type RowBatch } from './backup-file';
 import { withInstallation } from './installation';
 
-type Rows = RowBatch['rows'];
+type Row = RowBatch['rows'][number];
 
 // A restore inserts each batch with one statement.
 const BATCH_SIZE = 200;
 
-async function* fromSqlite(trx: Database, table: keyof Tables): AsyncGenerator<Rows> {
-  const rows: Rows = [];
-  for await (const row of trx.selectFrom(table).selectAll().stream()) {
-    if (rows.push(row as Rows[number]) === BATCH_SIZE) yield rows.splice(0);
+// Both read every table as it stood at one moment, and hold up none of the server's writes.
+
+async function* fromSqlite(file: string): AsyncGenerator<RowBatch> {
+  const sqlite = await openSqliteFile(file);
+  try {
+    sqlite.exec('begin');
+    for (const table of await ownTables()) {
+      const rows: Row[] = [];
+      for (const row of sqlite.prepare<[], Row>(`select * from "${table}"`).iterate()) {
+        if (rows.push(row) === BATCH_SIZE) yield { table, rows: rows.splice(0) };
+      }
+      if (rows.length > 0) yield { table, rows };
+    }
+  } finally {
+    sqlite.close();
   }
-  if (rows.length > 0) yield rows;
 }
 
-async function* fromPostgres(trx: Database, table: keyof Tables): AsyncGenerator<Rows> {
-  await sql`declare backup cursor for select * from ${sql.table(table)}`.execute(trx);
-  for (;;) {
-    const { rows } = await sql<Rows[number]>`fetch ${sql.lit(BATCH_SIZE)} from backup`.execute(trx);
-    if (rows.length === 0) break;
-    yield rows;
-  }
-  await sql`close backup`.execute(trx);
-}
-
-/** Every table as it stood at one moment. It holds up none of the server's writes. */
-async function* everyRow(db: Database, engine: Engine): AsyncGenerator<RowBatch> {
+async function* fromPostgres(db: Database): AsyncGenerator<RowBatch> {
   const trx = await db.startTransaction().setIsolationLevel('repeatable read').execute();
   try {
-    const read = engine === 'sqlite' ? fromSqlite : fromPostgres;
     for (const table of await ownTables()) {
-      for await (const rows of read(trx, table)) yield { table, rows };
+      await sql`declare backup cursor for select * from ${sql.table(table)}`.execute(trx);
+      for (;;) {
+        const { rows } = await sql<Row>`fetch ${sql.lit(BATCH_SIZE)} from backup`.execute(trx);
+        if (rows.length === 0) break;
+        yield { table, rows };
+      }
+      await sql`close backup`.execute(trx);
     }
   } finally {
     await trx.commit().execute();
@@ -63,7 +67,9 @@ export async function backUp(settings: Settings, file: string): Promise<void> {
       keyId: new Secrets(key).keyId,
       secretKey: settings.secretKey ? null : key,
     };
-    return writeBackup(file, head, everyRow(db, settings.database.engine));
+    const { database } = settings;
+    const rows = database.engine === 'sqlite' ? fromSqlite(database.file) : fromPostgres(db);
+    return writeBackup(file, head, rows);
   });
   console.log(
     settings.secretKey

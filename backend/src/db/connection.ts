@@ -1,16 +1,15 @@
-import type { Statement } from 'better-sqlite3';
-import { Kysely, PostgresDialect, SqliteDialect } from 'kysely';
+import { Kysely, PostgresDialect } from 'kysely';
 import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { StartError } from '../lib/errors';
 import { codeOf, reasonOf } from '../lib/log';
+import { sqliteDialect } from './sqlite-dialect';
 import type { Database } from './tables';
 
 export type DatabaseLocation =
   { engine: 'sqlite'; file: string } | { engine: 'postgres'; url: string };
 export type Engine = DatabaseLocation['engine'];
 
-const PREPARED_STATEMENTS_LIMIT = 500;
 const POSTGRES_TIMEOUT_MS = 7000;
 
 /** A new file is private to its owner, and SQLite gives its journals the same rights. */
@@ -26,22 +25,8 @@ export async function openSqliteFile(file: string, lockWaitMs = 5000) {
 async function openSqlite(file: string): Promise<Database> {
   const sqlite = await openSqliteFile(file);
   sqlite.pragma('journal_mode = WAL');
-  // A check-in that we have acknowledged must survive a power cut.
-  sqlite.pragma('synchronous = FULL');
   sqlite.pragma('foreign_keys = ON');
-
-  // Kysely prepares every query anew, which takes longer than running most of ours.
-  const prepared = new Map<string, Statement<unknown[]>>();
-  const prepare = (sql: string) => {
-    // On a full disk SQLite rolls back by itself, and a second rollback's error would hide why.
-    if (sql === 'rollback' && !sqlite.inTransaction) return sqlite.prepare('select 1');
-    if (prepared.size >= PREPARED_STATEMENTS_LIMIT) prepared.clear();
-    const statement = prepared.get(sql) ?? sqlite.prepare(sql);
-    prepared.set(sql, statement);
-    return statement;
-  };
-  const database = { prepare, close: () => void sqlite.close() };
-  return new Kysely({ dialect: new SqliteDialect({ database }) });
+  return new Kysely({ dialect: sqliteDialect(sqlite) });
 }
 
 const postgresOptions = (url: string) => ({
