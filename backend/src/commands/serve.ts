@@ -6,6 +6,13 @@ import { needsSetup } from '../services/setup';
 // Whatever has been acknowledged is already stored, so a stuck connection is not worth waiting for.
 const STOP_DEADLINE_MS = 1700;
 
+/** npm passes a signal only to its shell, and some shells die of it without passing it on. */
+function whenNpmEnds(stop: () => void): void {
+  if (!['start', 'npx'].includes(process.env.npm_lifecycle_event ?? '')) return;
+  const shell = process.ppid;
+  setInterval(() => process.ppid === shell || stop(), 200).unref();
+}
+
 export async function serve(settings: Settings): Promise<void> {
   const server = await startServer(settings);
   let stopping = false;
@@ -20,6 +27,7 @@ export async function serve(settings: Settings): Promise<void> {
       .then(() => process.exit());
   };
   process.on('SIGINT', stop).on('SIGTERM', stop);
+  whenNpmEnds(stop);
 
   const { addresses, context } = server;
   const lines = [`Doorplate is serving at ${addresses.join(' and ')}`];

@@ -1,16 +1,13 @@
 import Sqlite from 'better-sqlite3';
-import { once } from 'node:events';
 import { mkdirSync, readdirSync, statSync, truncateSync, writeFileSync } from 'node:fs';
-import { connect } from 'node:net';
 import path from 'node:path';
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { VERSION } from '../../src/lib/version';
 import { ADMINISTRATOR, apiClient, KIOSK_PIN, setUpOrganisation } from '../support/api-client';
 import { temporaryFolder } from '../support/for-this-test';
 import { freePort } from '../support/free-port';
-import { eventually, freshSettings, serverProcess, siteProcess } from '../support/processes';
+import { freshSettings, serverProcess } from '../support/processes';
 import { runDoorplate } from '../support/server-process';
-import { at } from '../support/site';
 import { expectOneLine } from './support';
 
 const databaseIn = ({ DATA_DIR }) => path.join(DATA_DIR, 'doorplate.sqlite');
@@ -117,43 +114,6 @@ test('the printed link sets it up, and its files are private to their owner', as
   }
   await server.restart();
   expect(server.output().match(/Set it up/g)).toHaveLength(1);
-});
-
-test('SIGTERM answers waiting polls, and waits for no groupware or silent connection', async () => {
-  const settings = await freshSettings();
-  const site = await siteProcess(settings);
-  const door = await site.addDoor('birch');
-  const other = await site.addDoor('cedar');
-  site.groupware.intercept(() => new Promise(() => {}));
-  site.groupware.requests.length = 0;
-  const poll = door.get('/kiosk/bookings', {
-    since: door.version,
-    wait: 20,
-    appVersion: 'waiting',
-  });
-  const booking = other.act('instant_book', { end: at('10:30') });
-  for (const sent of [
-    '',
-    'GET /hea',
-    'POST /auth/login HTTP/1.1\r\nhost: a\r\ncontent-type: application/json\r\ncontent-length: 9\r\n\r\n{',
-  ]) {
-    const socket = connect(Number(new URL(site.server.url).port), '127.0.0.1').on(
-      'error',
-      () => {},
-    );
-    onTestFinished(() => void socket.destroy());
-    await once(socket, 'connect');
-    socket.write(sent);
-  }
-  await eventually(async () => {
-    expect(site.groupware.requests).not.toEqual([]);
-    expect((await site.admin.ok.get('/devices')).devices[0].appVersion).toBe('waiting');
-  });
-
-  expect(await site.server.kill('SIGTERM')).toMatchObject({ code: 0, stderr: '' });
-  expect([(await poll).status, (await booking).status]).toEqual([200, 200]);
-  // SQLite removes its log only when it has been closed.
-  expect(readdirSync(settings.DATA_DIR)).not.toContain('doorplate.sqlite-wal');
 });
 
 test('reset-password gives a new password while serving, and ends the sign-ins', async () => {

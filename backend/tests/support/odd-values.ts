@@ -1,7 +1,14 @@
 import fc from 'fast-check';
 
-/** Set FUZZ_SEED to look further. A failure prints the seed that repeats it. */
+/** Set FUZZ_SEED and FUZZ_RUNS to look further. */
 export const SEED = Number(process.env.FUZZ_SEED ?? 1);
+
+export const fuzzRuns = (share = 1) => ({
+  seed: SEED,
+  numRuns: Math.ceil(share * Number(process.env.FUZZ_RUNS ?? 100)),
+  // A server's state moves on with each run, so a failure cannot be replayed smaller.
+  endOnFailure: true,
+});
 
 export const oddText = fc.oneof(
   fc.string({ unit: 'binary' }),
