@@ -4,8 +4,8 @@ import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { appFolder } from './expo.js';
 
-const RATE = 22_050;
-const SECONDS = 2.4;
+const RATE = 16_000;
+const SECONDS = 1.9;
 const NOTES = [
   { hertz: 987.77, start: 0 },
   { hertz: 783.99, start: 0.3 },
@@ -28,7 +28,7 @@ function bell(hertz, time) {
 
 const wave = Array.from({ length: Math.round(RATE * SECONDS) }, (_, index) => {
   const time = index / RATE;
-  const fadeOut = Math.min(1, (SECONDS - time) / 0.3);
+  const fadeOut = Math.min(1, (SECONDS - time) / 0.5);
   return fadeOut * NOTES.reduce((sum, { hertz, start }) => sum + bell(hertz, time - start), 0);
 });
 const peak = wave.reduce((highest, sample) => Math.max(highest, Math.abs(sample)), 0);

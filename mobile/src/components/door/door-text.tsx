@@ -1,6 +1,6 @@
-import type { TextProps, TextStyle } from 'react-native';
-import { Text } from '@/components/ui/text';
-import type { ColourName } from '@/theme/tokens';
+import { memo } from 'react';
+import { Text, type TextProps, type TextStyle } from 'react-native';
+import { palettes, type ColourName } from '@/theme/tokens';
 
 interface Props extends TextProps {
   size: number;
@@ -11,21 +11,28 @@ interface Props extends TextProps {
 }
 
 /** The door's type is sized for its screen, and already large, so it grows only a little more. */
-export function DoorText({ size, weight = '400', lines = 1, style, ...rest }: Props) {
+export const DoorText = memo(function DoorText({
+  size,
+  weight = '400',
+  tone = 'ink',
+  lines = 1,
+  style,
+  ...rest
+}: Props) {
   const letterSpacing = size >= 32 ? -size / 50 : 0;
   return (
     <Text
-      variant="custom"
       numberOfLines={lines || undefined}
       maxFontSizeMultiplier={1.15}
       style={[
         { fontSize: size, lineHeight: Math.round(size * 1.25), fontWeight: weight, letterSpacing },
+        { color: palettes.dark[tone], fontVariant: ['tabular-nums'] },
         style,
       ]}
       {...rest}
     />
   );
-}
+});
 
 /** The small capitals that name a panel. */
 export function PanelLabel({ size, children }: { size: number; children: string }) {

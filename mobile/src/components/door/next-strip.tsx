@@ -2,12 +2,16 @@ import Check from 'lucide-react-native/icons/check';
 import { View } from 'react-native';
 import { useDoor } from '@/hooks/door/use-door';
 import { TOUCH_TARGET, useDoorLayout } from '@/hooks/door/use-door-layout';
+import { situationOf } from '@/hooks/door/use-room-sheet';
+import { useSettled } from '@/hooks/door/use-settled';
 import { bookingToCheckIn, type BandActionsProps } from './band/band-actions';
 import { DoorButton } from './door-button';
 import { DoorText, PanelLabel } from './door-text';
 import { bookingTimes } from './wording';
 
-export function NextStrip({ view: { band, schedule, minute }, held, onOpen }: BandActionsProps) {
+export function NextStrip({ view, onOpen }: Omit<BandActionsProps, 'held'>) {
+  const { band, schedule, minute } = view;
+  const held = !useSettled(situationOf(view));
   const door = useDoor();
   const { px, radius, portrait, short } = useDoorLayout();
   const onBand = bookingToCheckIn(band);

@@ -1,5 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { useAnnouncement } from '@/hooks/door/use-announcement';
@@ -9,7 +10,7 @@ import { DoorText } from './door-text';
 
 /** The door's brief answer to a tap. */
 export function NoticeToast() {
-  const notice = useDoorState((state) => state.notice);
+  const notice = useDeferredValue(useDoorState((state) => state.notice));
   const { px, margin } = useDoorLayout();
   useAnnouncement(notice?.text);
   const size = px(24, 17);

@@ -25,12 +25,13 @@ export function startPolling(
   let failures = 0;
   let mayWait = false;
   let told: string | undefined;
-  const standing = () =>
-    [facts.isWanted(), facts.canVouch(), facts.isClockChecked(), facts.canSound()].join();
+  let vouched = false;
+  const standing = () => [facts.isWanted(), facts.isClockChecked(), facts.canSound()].join();
 
   const loop = startLoop(ports, async (woken) => {
     await facts.prepare();
     told = standing();
+    vouched = facts.canVouch();
     if (!facts.isWanted()) {
       mayWait = false;
       return UNTIL_WOKEN;
@@ -42,7 +43,7 @@ export function startPolling(
     const sentAt = clock.now();
     const query = {
       ...(snapshot && { since: snapshot.version, wait }),
-      ...(!facts.canVouch() && { pending: 1 }),
+      ...(!vouched && { pending: 1 }),
       awakeSince: new Date(facts.awakeSince()).toISOString(),
       appVersion: ports.appVersion,
       canSound: facts.canSound() ? 1 : 0,
@@ -70,9 +71,9 @@ export function startPolling(
       mayWait = false;
       loop.wake();
     },
-    /** Starts a new poll if the one that is waiting no longer tells the truth. */
+    /** Starts a new poll if there is more to tell than the waiting one told. */
     update() {
-      if (told === undefined || told === standing()) return;
+      if (told === undefined || (told === standing() && (vouched || !facts.canVouch()))) return;
       told = undefined;
       loop.wake();
     },

@@ -52,8 +52,10 @@ export function openServerLink(
     // a server that was restored from a backup.
     const isNews =
       'bookings' in reply && (!current || current === before || reply.version > current.version);
+    // Well past its wait, the tablet was asleep, and the reply may have lain here all that time.
+    const took = ports.clock.now() - sentAt;
     store.setState({
-      ...noteContact(reply, ports.clock.now() - sentAt - held),
+      ...noteContact(reply, took > held + SECOND ? took : took - held),
       snapshot: isNews ? reply : current,
       unreachableSince: null,
     });

@@ -6,10 +6,10 @@ import Plus from 'lucide-react-native/icons/plus';
 import { View } from 'react-native';
 import { useDoor, useDoorState } from '@/hooks/door/use-door';
 import { useDoorLayout } from '@/hooks/door/use-door-layout';
+import type { SheetName } from '@/hooks/door/use-room-sheet';
 import { isOffline, type DoorView } from '@/stores/door/door-view';
 import { DoorButton } from '../door-button';
 import { DoorText } from '../door-text';
-import type { SheetName } from '../sheets/room-sheets';
 import { countdown } from '../wording';
 
 export interface BandActionsProps {

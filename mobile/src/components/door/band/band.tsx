@@ -44,7 +44,7 @@ export function Band(props: BandActionsProps) {
           lines={2}
           allowFontScaling={false}
           className="shrink"
-          style={wraps && { lineHeight: size * 1.15 }}
+          style={wraps && { lineHeight: size * 1.15, marginVertical: size * 0.1 }}
         >
           {label}
         </DoorText>

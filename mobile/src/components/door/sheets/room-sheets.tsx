@@ -1,3 +1,4 @@
+import type { SheetName } from '@/hooks/door/use-room-sheet';
 import { AdminSheet } from './admin-sheet';
 import { CheckInSheet } from './check-in-sheet';
 import type { RoomSheetProps } from './door-sheet';
@@ -12,8 +13,6 @@ const SHEETS = {
   end: EndSheet,
   admin: AdminSheet,
 };
-
-export type SheetName = keyof typeof SHEETS;
 
 export function RoomSheet({ name, ...props }: RoomSheetProps & { name: SheetName }) {
   const Named = SHEETS[name];

@@ -8,7 +8,7 @@ import { bookingTimes } from '../wording';
 import type { Block } from './day-plan';
 
 const PAST = { fill: 'raised', ink: 'quiet' } as const;
-const AHEAD = { fill: 'quiet', ink: 'night' } as const;
+const AHEAD = { fill: undefined, ink: 'white' } as const;
 
 interface Props {
   block: Block;
@@ -28,6 +28,7 @@ export function TimelineBlock({ block, view, top, height, visibleFrom, size }: P
   const { fill, ink } = isCurrent ? BAND_LOOKS[band.state] : isPast ? PAST : AHEAD;
   const times = bookingTimes(booking, minute, schedule.settings);
 
+  const colours = useColours();
   const line = Math.round(size * 1.25);
   const spare = height - 2 - line;
   const padding = Math.min(4, spare / 2);
@@ -42,11 +43,11 @@ export function TimelineBlock({ block, view, top, height, visibleFrom, size }: P
       style={{ top: top + 1, left: `${(100 * lane) / lanes}%`, width: `${100 / lanes}%` }}
     >
       <View
-        className={`overflow-hidden rounded-md ${lanes > 2 ? 'px-1' : 'px-2'}`}
+        className={`overflow-hidden rounded-md bg-slate-600 ${lanes > 2 ? 'px-1' : 'px-2'}`}
         style={{
           height: Math.max(3, height - 2),
           paddingTop: Math.max(0, padding + scrolledOff),
-          backgroundColor: useColours()[fill],
+          ...(fill && { backgroundColor: colours[fill] }),
         }}
       >
         {spare >= 0 && (
@@ -54,7 +55,7 @@ export function TimelineBlock({ block, view, top, height, visibleFrom, size }: P
             size={size}
             weight="600"
             tone={ink}
-            lines={lanes > 1 ? lines : 1}
+            lines={lanes === 2 ? lines : 1}
             allowFontScaling={false}
           >
             {booking.title}

@@ -1,5 +1,5 @@
 import { formatTime, HOUR, MINUTE } from '@doorplate/core';
-import { memo, useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useDoorLayout } from '@/hooks/door/use-door-layout';
 import type { DoorView } from '@/stores/door/door-view';
@@ -9,7 +9,7 @@ import { TimelineBlock } from './timeline-block';
 
 const SHORTEST_LABELLED = 15 * MINUTE;
 
-export const Timeline = memo(function Timeline({ view }: { view: DoorView }) {
+export function Timeline({ view }: { view: DoorView }) {
   const { px, radius } = useDoorLayout();
   const [height, setHeight] = useState(0);
   const scroller = useRef<ScrollView>(null);
@@ -84,4 +84,4 @@ export const Timeline = memo(function Timeline({ view }: { view: DoorView }) {
       </ScrollView>
     </View>
   );
-});
+}
