@@ -24,6 +24,8 @@ function project(platform) {
     transformIgnorePatterns: [`/node_modules/(?!${untranspiled.join('|')})`],
     moduleNameMapper: {
       '\\.css$': '<rootDir>/tests/support/no-styles.js',
+      // Metro takes its source too. The worklets in its CommonJS build capture all of React Native.
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
       '^@/(.*)$': '<rootDir>/src/$1',
     },
   };

@@ -11,8 +11,9 @@ import { useQuery } from '@tanstack/react-query';
 import { adminHttp } from '@/services/admin-http';
 import { LONG_TIMEOUT_MS, thenRefresh } from '@/services/query-client';
 
-/** A longer list is asked for less often. */
-export const liveInterval = (rows = 0): number => Math.max(5 * SECOND, rows * 10);
+/** A longer list is asked for less often, and one that never loaded waits for Try again. */
+export const liveInterval = (rows?: number) =>
+  rows !== undefined && Math.max(5 * SECOND, rows * 10);
 
 export const useRooms = ({ live = false } = {}) =>
   useQuery({

@@ -21,3 +21,5 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key) => void items.delete(key),
   };
 });
+// expo-router's test helpers swap this mock in, and it is too thin for the sheets.
+jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
