@@ -90,6 +90,9 @@ test('what was typed survives a failed save, and is not dropped without a questi
 
   await card(page, 'Rowan').click();
   await fill(page, { Name: 'Hazel' });
+  const asked = page.waitForEvent('dialog');
+  await page.evaluate(() => void setTimeout(() => location.reload()));
+  await (await asked).dismiss();
   await tap(page, 'Close');
   await save(page, {}, 'Discard');
   await expect(card(page, 'Rowan')).toBeVisible();

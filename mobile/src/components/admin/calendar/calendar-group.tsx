@@ -54,7 +54,7 @@ export function CalendarGroup({ calendar, now }: { calendar: CalendarStatus; now
       : 'None waiting';
 
   return (
-    <View className="gap-3">
+    <View className="gap-6">
       {provider ? (
         <RowGroup title="Calendar">
           <Row icon={CalendarDays} label={provider.label} detail={link.url} onPress={edit} />

@@ -1,5 +1,6 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import { Platform } from 'react-native';
 import { Question } from '@/components/ui/question';
 import { Sheet } from '@/components/ui/sheet';
 import type { SavingForm } from '@/hooks/use-saving-form';
@@ -21,6 +22,16 @@ interface Props<Values extends FieldValues, Saved> {
   children: ReactNode;
 }
 
+/** Has the browser ask before a reload or a closed tab. */
+function useUnloadQuestion(dirty: boolean) {
+  useEffect(() => {
+    if (!dirty || Platform.OS !== 'web') return;
+    const ask = (event: Event) => event.preventDefault();
+    window.addEventListener('beforeunload', ask);
+    return () => window.removeEventListener('beforeunload', ask);
+  }, [dirty]);
+}
+
 /** A form in a sheet, which asks before it drops what was typed. */
 export function EditSheet<Values extends FieldValues, Saved>({
   title,
@@ -31,6 +42,7 @@ export function EditSheet<Values extends FieldValues, Saved>({
   children,
 }: Props<Values, Saved>) {
   const [leaving, setLeaving] = useState(false);
+  useUnloadQuestion(form.dirty);
   const stay = () => setLeaving(false);
   const discard: Detour = {
     title: 'Discard changes?',
