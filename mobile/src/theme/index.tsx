@@ -9,7 +9,7 @@ const variablesOf = (palette: Palette) =>
   vars(Object.fromEntries(Object.entries(palette).map(([name, value]) => [`--${name}`, value])));
 const variables = { light: variablesOf(palettes.light), dark: variablesOf(palettes.dark) };
 
-export function useScheme(): Scheme {
+function useScheme(): Scheme {
   const system = useColorScheme() === 'dark' ? 'dark' : 'light';
   return useContext(ForcedScheme) ?? system;
 }

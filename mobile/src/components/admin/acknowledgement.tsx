@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { buzzForSuccess } from '@/services/haptics';
 
 const useLatest = create<{ shown: { message: string } | null }>(() => ({ shown: null }));
 
@@ -13,6 +14,7 @@ const useLatest = create<{ shown: { message: string } | null }>(() => ({ shown: 
 export function acknowledge(message: string) {
   useLatest.setState({ shown: { message } });
   AccessibilityInfo.announceForAccessibility(message);
+  buzzForSuccess();
 }
 
 export function Acknowledgement() {

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 import { Notice } from '@/components/ui/notice';
 import { pageColumn } from '@/components/ui/page';
@@ -29,6 +29,8 @@ export function CardGrid<Item extends { id: string }>({
   lead,
 }: Props<Item>) {
   const [search, setSearch] = useState('');
+  // The typed letter shows first, and the cards follow.
+  const settledSearch = useDeferredValue(search);
   const { width, fontScale } = useWindowDimensions();
   const searchable = items.length >= SEARCH_FROM || search !== '';
   const columns = Math.max(1, Math.min(3, Math.floor((width - 40) / (CARD_WIDTH * fontScale))));
@@ -36,7 +38,7 @@ export function CardGrid<Item extends { id: string }>({
     <FlatList
       key={columns}
       numColumns={columns}
-      data={matching(items, search, textOf)}
+      data={matching(items, settledSearch, textOf)}
       keyExtractor={({ id }) => id}
       windowSize={5}
       keyboardShouldPersistTaps="handled"

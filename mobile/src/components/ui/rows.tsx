@@ -31,7 +31,7 @@ export function RowGroup({ title, children }: { title?: string; children: ReactN
   );
 }
 
-export function IconTile({ icon, danger }: { icon: Glyph; danger?: boolean }) {
+function IconTile({ icon, danger }: { icon: Glyph; danger?: boolean }) {
   return (
     <View
       className={`h-10 w-10 items-center justify-center rounded-xl ${danger ? 'bg-bad-soft' : 'bg-accent-soft'}`}

@@ -12,20 +12,27 @@ const MORE_SHOWN = 50;
 /** Which room, what and why, for each import or write that failed. */
 export function SyncProblems({ calendar }: { calendar: CalendarStatus }) {
   const [shown, setShown] = useState(FIRST_SHOWN);
+  const writes = calendar.pendingWrites.filter(({ lastError }) => lastError);
+  // A room whose import works gives its failed write as its own error.
+  const rooms = calendar.rooms.filter(
+    ({ roomId, lastError }) =>
+      lastError &&
+      !writes.some((write) => write.roomId === roomId && lastError.includes(write.description)),
+  );
   const problems = [
-    ...calendar.pendingWrites.map(({ id, roomName, description, lastError }) => ({
+    ...writes.map(({ id, roomName, description, lastError }) => ({
       id,
       icon: CloudAlert,
       label: `${roomName}: ${description}`,
       lastError,
     })),
-    ...calendar.rooms.map(({ roomId, name, lastError }) => ({
+    ...rooms.map(({ roomId, name, lastError }) => ({
       id: roomId,
       icon: CalendarX,
       label: `${name}: Import`,
       lastError,
     })),
-  ].filter(({ lastError }) => lastError);
+  ];
 
   if (problems.length === 0) return <Notice>{calendar.lastError}</Notice>;
   return (

@@ -7,7 +7,7 @@ import type { SavingForm } from '@/hooks/use-saving-form';
 import { FormFrame, SubmitButton } from './form-frame';
 
 /** A step that takes the form's place in the sheet, while the form keeps what was typed. */
-export interface Detour {
+interface Detour {
   title: string;
   content: ReactNode;
   onBack: () => void;
