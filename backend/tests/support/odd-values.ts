@@ -33,10 +33,11 @@ export const oddText = fc.oneof(
     .map(([unit, count]) => unit.repeat(count)),
 );
 
-const oddDate = fc.constantFrom(
+export const ODD_DATES = [
   ...['0000-01-01', '0001-01-01', '0099-06-15', '1883-11-18', '1969-12-31', '1970-01-01'],
   ...['2027-02-30', '2027-03-04', '2027-03-05', '2038-01-19', '9999-12-30', '9999-12-31'],
-);
+];
+const oddDate = fc.constantFrom(...ODD_DATES);
 export const oddInstant = fc
   .tuple(
     oddDate,
