@@ -7,7 +7,7 @@ export interface AlarmNotice {
   volume: AlarmVolume;
 }
 
-export interface AlarmScheduler {
+interface AlarmScheduler {
   /** `at` is by the tablet's own clock. It replaces the booking's earlier alarm. */
   schedule(bookingId: string, at: number, notice: AlarmNotice): void;
   cancel(bookingId: string): void;
