@@ -161,3 +161,22 @@ test('administrators are added and removed, never the last', async ({ page, site
   await expect(page.getByRole('button', { name: /^Remove/ })).toHaveCount(0);
   expect((await site.client().post('/auth/login', colleague)).status).toBe(403);
 });
+
+test('the door downloads none of the admin area', async ({ page, site }) => {
+  async function scriptsOf(path, shown) {
+    await page.goto(site.url + path);
+    await expect(shown).toBeVisible();
+    return page.evaluate(async () => {
+      const sources = performance
+        .getEntriesByType('resource')
+        .filter(({ name }) => name.endsWith('.js'))
+        .map(({ name }) => fetch(name));
+      return (await Promise.all(sources.map(async (reply) => (await reply).text()))).join();
+    });
+  }
+  // From the admin screens, the query library and the form library.
+  const marks = ['Add your first room', 'refetchOnWindowFocus', 'shouldFocusError'];
+  const marksIn = (code) => marks.filter((mark) => code.includes(mark));
+  expect(marksIn(await scriptsOf('/door', page.getByText('Pair this tablet')))).toEqual([]);
+  expect(marksIn(await scriptsOf('/admin', field(page, 'E-mail')))).toEqual(marks);
+});
