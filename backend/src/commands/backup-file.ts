@@ -2,7 +2,7 @@ import { createReadStream, createWriteStream } from 'node:fs';
 import { rename, rm } from 'node:fs/promises';
 import { createInterface } from 'node:readline';
 import { pipeline } from 'node:stream/promises';
-import { createGunzip, createGzip } from 'node:zlib';
+import { constants, createGunzip, createGzip } from 'node:zlib';
 import { z } from 'zod';
 import { StartError } from '../lib/errors';
 import { codeOf, reasonOf } from '../lib/log';
@@ -23,7 +23,9 @@ export type BackupHead = z.output<typeof backupHead>;
 
 const rowBatch = z.object({
   table: z.string(),
-  rows: z.array(z.record(z.string(), z.union([z.string(), z.number(), z.null()]))).min(1),
+  columns: z.array(z.string()),
+  // The database checks the values.
+  rows: z.array(z.custom<unknown[]>(Array.isArray)),
 });
 export type RowBatch = z.output<typeof rowBatch>;
 
@@ -40,7 +42,7 @@ export async function writeBackup(
   const draft = `${file}.${process.pid}.partial`;
   try {
     const output = createWriteStream(draft, { flags: 'wx', mode: 0o600, flush: true });
-    await pipeline(lines, createGzip(), output);
+    await pipeline(lines, createGzip({ level: constants.Z_BEST_SPEED }), output);
     await rename(draft, file);
   } catch (error) {
     await rm(draft, { force: true }).catch(() => {});

@@ -10,8 +10,6 @@ import { VERSION } from '../lib/version';
 import { writeBackup, type RowBatch } from './backup-file';
 import { withInstallation } from './installation';
 
-type Row = RowBatch['rows'][number];
-
 // A restore inserts each batch with one statement.
 const BATCH_SIZE = 200;
 
@@ -22,11 +20,13 @@ async function* fromSqlite(file: string): AsyncGenerator<RowBatch> {
   try {
     sqlite.exec('begin');
     for (const table of await ownTables()) {
-      const rows: Row[] = [];
-      for (const row of sqlite.prepare<[], Row>(`select * from "${table}"`).iterate()) {
-        if (rows.push(row) === BATCH_SIZE) yield { table, rows: rows.splice(0) };
+      const select = sqlite.prepare<[], unknown[]>(`select * from "${table}"`).raw();
+      const columns = select.columns().map(({ name }) => name);
+      const rows: unknown[][] = [];
+      for (const row of select.iterate()) {
+        if (rows.push(row) === BATCH_SIZE) yield { table, columns, rows: rows.splice(0) };
       }
-      if (rows.length > 0) yield { table, rows };
+      if (rows.length > 0) yield { table, columns, rows };
     }
   } finally {
     sqlite.close();
@@ -39,9 +39,9 @@ async function* fromPostgres(db: Database): AsyncGenerator<RowBatch> {
     for (const table of await ownTables()) {
       await sql`declare backup cursor for select * from ${sql.table(table)}`.execute(trx);
       for (;;) {
-        const { rows } = await sql<Row>`fetch ${sql.lit(BATCH_SIZE)} from backup`.execute(trx);
-        if (rows.length === 0) break;
-        yield { table, rows };
+        const { rows } = await sql<object>`fetch ${sql.lit(BATCH_SIZE)} from backup`.execute(trx);
+        if (!rows[0]) break;
+        yield { table, columns: Object.keys(rows[0]), rows: rows.map(Object.values) };
       }
       await sql`close backup`.execute(trx);
     }

@@ -1,5 +1,5 @@
 import { checkInOpensAt, SECOND } from '@doorplate/core';
-import { sql } from 'kysely';
+import { CompiledQuery, sql } from 'kysely';
 import { explainDatabaseFault, nameOf, openDatabase } from '../db/connection';
 import { keepServersOut } from '../db/locks';
 import { migrate, MIGRATIONS, ownTables } from '../db/migrate';
@@ -9,15 +9,33 @@ import { logError, reasonOf } from '../lib/log';
 import { draftKeyFile, readKeyFile, Secrets } from '../lib/secrets';
 import type { Settings } from '../lib/settings';
 import { needsSetup } from '../services/setup';
-import { readBackupHead, readBackupRows, type BackupHead } from './backup-file';
+import { readBackupHead, readBackupRows, type BackupHead, type RowBatch } from './backup-file';
+
+/** Kysely takes several times as long to build such a statement as the database takes to run it. */
+function insertion(
+  trx: Database,
+  { table, columns, rows }: RowBatch,
+  statements: Map<string, string>,
+) {
+  const shape = `${table} ${columns.join()} ${rows.length}`;
+  const build = () => {
+    const values = rows.map(() => sql`(${sql.join(columns.map(() => null))})`);
+    const names = sql.join(columns.map((name) => sql.id(name)));
+    return sql`insert into ${sql.id(table)} (${names}) values ${sql.join(values)}`.compile(trx).sql;
+  };
+  const statement = statements.get(shape) ?? build();
+  statements.set(shape, statement);
+  return CompiledQuery.raw(statement, rows.flat());
+}
 
 async function replaceRows(trx: Database, file: string): Promise<void> {
   const tables = await ownTables();
   for (const table of tables.toReversed()) await trx.deleteFrom(table).execute();
+  const statements = new Map<string, string>();
   for await (const batch of readBackupRows(file)) {
-    const table = tables.find((name) => name === batch.table);
-    if (!table) throw new Error(`it has an unknown table, ${batch.table}`);
-    await trx.insertInto(table).values(batch.rows).execute();
+    const isOurs = tables.some((name) => name === batch.table);
+    if (!isOurs) throw new Error(`it has an unknown table, ${batch.table}`);
+    await trx.executeQuery(insertion(trx, batch, statements));
   }
 }
 

@@ -39,7 +39,7 @@ export interface LaunchOptions {
 }
 
 /** Runs `doorplate` on loopback, with none of this shell's settings and no stray `.env`. */
-export async function launch(variables: Variables, options: LaunchOptions = {}) {
+async function launch(variables: Variables, options: LaunchOptions = {}) {
   const { command = await doorplateCommand(), args = [], cwd = BUNDLE_DIR, input } = options;
   const { PATH, HOME } = process.env;
   const child = spawn(command[0], [...command.slice(1), ...args], {
