@@ -118,8 +118,9 @@ create index bookings_by_calendar_end on bookings ("roomId", "calendarEnd");
 create index bookings_by_state on bookings (state, "end", start);
 create unique index live_bookings_by_external_id on bookings ("roomId", "externalId")
   where state in ('scheduled', 'checked_in');
+-- Without the state in front, SQLite would prefer bookings_by_state.
 create index released_occurrences
-  on bookings ("roomId", start, "seriesId", "bookedMinutes", "isPrivate")
+  on bookings (state, "roomId", start, "seriesId", "bookedMinutes", "isPrivate")
   where state = 'auto_cancelled' and "seriesId" is not null;
 
 create table day_summaries (

@@ -43,16 +43,26 @@ export async function readRepeatNoShows(
   run: DayRun,
 ): Promise<Pick<UsageReport, 'repeatNoShows' | 'repeatNoShowCount'>> {
   const all = await findSeries(reading, [...roomNames.keys()], run);
+  if (all.length === 0) return { repeatNoShows: [], repeatNoShowCount: 0 };
   const listed = all.slice(0, LONGEST_LIST);
   const latest = await selectReleasedOccurrences(reading.db)
     .select(['id as bookingId', 'roomId', 'seriesId', 'start', 'title', 'organiserName'])
-    .where((eb) =>
-      eb.or(listed.map(({ roomId, seriesId, start }) => eb.and({ roomId, seriesId, start }))),
+    .where(
+      'roomId',
+      'in',
+      listed.map(({ roomId }) => roomId),
+    )
+    .where(
+      'start',
+      'in',
+      listed.map(({ start }) => start),
     )
     .execute();
   const repeatNoShows = listed.flatMap(({ isPrivate, seriesId, ...series }) => {
-    const { roomId } = series;
-    const booking = latest.find((each) => each.roomId === roomId && each.seriesId === seriesId);
+    const { roomId, start } = series;
+    const booking = latest.find(
+      (each) => each.roomId === roomId && each.seriesId === seriesId && each.start === start,
+    );
     if (!booking) return [];
     const title = isPrivate ? PRIVATE_TITLE : booking.title;
     return { ...booking, ...series, title, roomName: roomNames.get(roomId) ?? '' };

@@ -1,4 +1,5 @@
 import type { EChartsOption } from 'echarts';
+import { Platform } from 'react-native';
 import type { Palette } from '@/theme/tokens';
 
 export interface Series {
@@ -18,7 +19,15 @@ export interface ChartSpec {
   explain: (index: number) => string;
 }
 
-const FONT = { fontSize: 12, fontFamily: 'system-ui' };
+const FONT = {
+  fontSize: 12,
+  // What the app's other text gets.
+  fontFamily: Platform.select({
+    web: '-apple-system, BlinkMacSystemFont, Segoe UI, Roboto, Helvetica, Arial, sans-serif',
+    ios: 'System',
+    default: 'sans-serif',
+  }),
+};
 const FEW_POINTS = 31;
 const ROOM_FOR_A_VALUE = 44;
 
@@ -48,7 +57,7 @@ function seriesOf(spec: ChartSpec, series: Series, colours: Palette, showsValues
   return {
     ...shared,
     type: 'bar' as const,
-    barMaxWidth: lying ? 12 : 36,
+    barMaxWidth: lying ? 12 : 48,
     barGap: '15%',
     barCategoryGap: '25%',
     itemStyle: { borderRadius: lying ? [0, 4, 4, 0] : [5, 5, 0, 0] },

@@ -1,16 +1,14 @@
 import type { RoomEventType } from '@doorplate/core';
 import type { FilterChoices } from '@doorplate/core/usage';
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import Download from 'lucide-react-native/icons/download';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Loaded } from '@/components/admin/loaded';
-import { Chip } from '@/components/ui/chip';
 import { Notice } from '@/components/ui/notice';
 import { Page, pageColumn } from '@/components/ui/page';
 import { useCsvExport, useFilterChoices } from '@/hooks/use-reports';
 import { EventTypeChip, PeriodChip, RoomChip } from './filters/filter-chips';
 import { rangeOf, type Period } from './filters/periods';
+import { Toolbar } from './filters/toolbar';
 import { LogView } from './log/log-view';
 import { StorySheet } from './log/story-sheet';
 import { UsageView } from './usage/usage-view';
@@ -34,32 +32,31 @@ function Reports({ today, rooms }: FilterChoices) {
   const exportUsage = (by: 'room' | 'day') => exportCsv('/reports.csv', `usage-by-${by}`, { by });
   const exportLog = () => exportCsv('/room-events.csv', 'entry-and-exit-log', { type });
 
-  const filters = (
-    <>
-      <PeriodChip value={period} today={today} onChange={setPeriod} />
-      {roomId && <Chip icon={ArrowLeft} label="All rooms" onPress={() => setRoomId(undefined)} />}
+  const exportView = () => (view === 'log' ? exportLog() : exportUsage('room'));
+
+  const toolbar = (
+    <Toolbar
+      isExporting={csv.isPending}
+      onExport={exportView}
+      onBack={roomId ? () => setRoomId(undefined) : undefined}
+    >
       <RoomChip value={roomId} rooms={rooms} onChange={setRoomId} />
+      <PeriodChip value={period} today={today} onChange={setPeriod} />
       {view === 'log' && <EventTypeChip value={type} onChange={setType} />}
-      <Chip
-        icon={Download}
-        label={csv.isPending ? 'Exporting…' : 'CSV'}
-        aria-busy={csv.isPending}
-        onPress={() => (view === 'log' ? exportLog() : exportUsage('room'))}
-      />
-    </>
+    </Toolbar>
   );
   const actions = (
     <>
+      {isWide && <View className="pr-4">{toolbar}</View>}
       <ViewSwitch view={view} onChange={setView} />
-      {isWide && <View className="flex-row gap-2 pl-4">{filters}</View>}
     </>
   );
 
   return (
     <Page title="Reports" actions={actions} scrolls={false}>
       {!isWide && (
-        <View className="flex-row flex-wrap gap-2 pb-3" style={pageColumn()}>
-          {filters}
+        <View className="pb-3" style={pageColumn()}>
+          {toolbar}
         </View>
       )}
       {csv.error && (

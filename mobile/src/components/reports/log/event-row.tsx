@@ -1,7 +1,7 @@
 import { formatTime, type ClockStyle } from '@doorplate/core';
 import type { LoggedEvent } from '@doorplate/core/usage';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { memo } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Badge, MOOD_SURFACES } from '@/components/ui/badge';
 import { Icon } from '@/components/ui/icon';
@@ -13,6 +13,23 @@ export function EventMark({ icon, mood }: EventLook) {
   return (
     <View className={`h-8 w-8 items-center justify-center rounded-full ${MOOD_SURFACES[mood]}`}>
       <Icon glyph={icon} size={16} tone={mood} />
+    </View>
+  );
+}
+
+const SHARES = { Room: 3, Meeting: 4, Organiser: 3, Tablet: 3 };
+
+/** The day's name takes the place of the first columns' own. */
+export function ColumnHeadings({ clock, children }: { clock: ClockStyle; children: ReactNode }) {
+  return (
+    <View className="flex-row items-end gap-3">
+      <View className={clock.clockHours === 12 ? 'w-[300px]' : 'w-[276px]'}>{children}</View>
+      {Object.entries(SHARES).map(([name, flex]) => (
+        <Text key={name} aria-hidden variant="small" tone="quiet" style={{ flex }}>
+          {name}
+        </Text>
+      ))}
+      <View className="w-24" />
     </View>
   );
 }
@@ -59,10 +76,10 @@ export const EventRow = memo(function EventRow({ event, clock, inColumns, onOpen
           <Text variant="label" className="w-44">
             {look.name}
           </Text>
-          {cell(roomName, 3, 'ink')}
-          {cell(title, 5, 'ink')}
-          {cell(organiserName, 3, 'quiet')}
-          {cell(deviceLabel, 3, 'quiet')}
+          {cell(roomName, SHARES.Room, 'ink')}
+          {cell(title, SHARES.Meeting, 'ink')}
+          {cell(organiserName, SHARES.Organiser, 'quiet')}
+          {cell(deviceLabel, SHARES.Tablet, 'quiet')}
           <View className="w-24 items-end">{late}</View>
         </>
       ) : (

@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/text';
 import { useLog } from '@/hooks/use-reports';
 import { NoActivity } from '../no-activity';
 import { useLayout } from '../use-layout';
-import { EventRow } from './event-row';
+import { ColumnHeadings, EventRow } from './event-row';
 
 function byDay(pages: LogPage[], zone: string) {
   const days: { key: string; data: LoggedEvent[] }[] = [];
@@ -36,8 +36,11 @@ export function LogView({ filter, today, onOpenBooking }: Props) {
   const log = useLog(filter);
   const days = useMemo(() => byDay(log.data?.pages ?? [], clock.timezone), [log.data, clock]);
   const readOn = () => log.fetchNextPage({ cancelRefetch: false });
-  const headingOf = (date: string) =>
-    `${date === today ? 'Today, ' : ''}${formatDate(date, 'dddd D MMMM YYYY')}`;
+  const headingOf = (date: string) => (
+    <Text role="heading" aria-level={2} variant="label">
+      {`${date === today ? 'Today, ' : ''}${formatDate(date, 'dddd D MMMM YYYY')}`}
+    </Text>
+  );
 
   const footer = log.isFetchNextPageError ? (
     <ErrorState title="Could not load older events" error={log.error} onRetry={readOn} />
@@ -63,10 +66,12 @@ export function LogView({ filter, today, onOpenBooking }: Props) {
       ListFooterComponent={footer}
       renderSectionFooter={() => <View className="h-3" />}
       renderSectionHeader={({ section }) => (
-        <View className="bg-page px-4 py-2">
-          <Text role="heading" aria-level={2} variant="label" tone="quiet">
-            {headingOf(section.key)}
-          </Text>
+        <View className="bg-page px-[17px] py-2">
+          {isWide ? (
+            <ColumnHeadings clock={clock}>{headingOf(section.key)}</ColumnHeadings>
+          ) : (
+            headingOf(section.key)
+          )}
         </View>
       )}
       renderItem={({ item, index, section }) => (

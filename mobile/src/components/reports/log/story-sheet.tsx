@@ -37,7 +37,7 @@ function stepsOf({ booking, events }: BookingStory, clock: ClockStyle): Step[] {
     time: timeOf(event.at),
     notes: [
       detailOf(event, clock),
-      event.deviceLabel && `Tablet: ${event.deviceLabel}`,
+      event.deviceLabel,
       event.arrivedLate &&
         `The tablet was offline, and this arrived at ${timeOf(event.receivedAt)}`,
     ],

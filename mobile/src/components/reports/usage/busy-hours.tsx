@@ -7,6 +7,7 @@ import { DAY_NAMES } from '@/components/admin/wording';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { percent, whole } from '../format';
+import { useLayout } from '../use-layout';
 import { Panel } from './panel';
 
 // One for each fifth. The gap before the last keeps text readable on all of them, also in the dark.
@@ -34,6 +35,7 @@ function gridOf(cells: HourUsage[], { workStart, workEnd, workDays }: Organisati
 
 export function BusyHours({ cells, onExplain }: { cells: HourUsage[]; onExplain: () => void }) {
   const settings = useOrganisation();
+  const { isPhone } = useLayout();
   const [tapped, setTapped] = useState<HourUsage>();
   const rows = gridOf(cells, settings);
   const columns = rows[0]?.cells.map(({ hour }) => hour) ?? [];
@@ -86,6 +88,7 @@ export function BusyHours({ cells, onExplain }: { cells: HourUsage[]; onExplain:
                       className="text-[11px] font-medium"
                     >
                       {whole(shareOf(cell) * 100)}
+                      {!isPhone && '%'}
                     </Text>
                   )}
                 </Touchable>

@@ -11,13 +11,13 @@ import { useLayout } from '../use-layout';
 import { Panel, useFirstOf } from './panel';
 
 const COLUMNS = [
-  { field: 'utilisation', label: 'Utilisation', format: percent, share: 11 },
+  { field: 'utilisation', label: 'Utilisation', format: percent, share: 12 },
   { field: 'bookings', label: 'Bookings', format: whole, share: 10 },
   { field: 'noShowRate', label: 'No-show', format: percent, share: 10 },
   { field: 'avgBookedMinutes', label: 'Booked', format: minutes, share: 9 },
   { field: 'avgUsedMinutes', label: 'Used', format: minutes, share: 8 },
 ] as const;
-const NAME_SHARE = 20;
+const NAME_SHARE = 22;
 const FEW_ROOMS = 8;
 
 interface Order {
@@ -43,17 +43,18 @@ export function RoomTable({ rooms, onOpen }: { rooms: RoomUsage[]; onOpen: (id: 
   const { shown, more } = useFirstOf(inOrder(rooms, order), FEW_ROOMS);
   // On a phone the name has a line of its own, above its figures.
   const nameCell = isPhone ? { width: '100%' as const } : { flex: NAME_SHARE };
+  const figureCell = (share: number) => ({ flexGrow: share, flexBasis: 1 });
   const row = `flex-row px-5 ${isPhone ? 'flex-wrap' : 'items-center'}`;
 
   function heading(field: Order['field'], label: string, share?: number) {
     const isSorted = order.field === field;
     const direction = order.ascending ? 'ascending' : 'descending';
     return (
-      <View key={field} role={part('columnheader')} style={share ? { flex: share } : nameCell}>
+      <View key={field} role={part('columnheader')} style={share ? figureCell(share) : nameCell}>
         <Touchable
           label={isSorted ? `${label}, sorted ${direction}` : `Sort by ${label}`}
           onPress={() => setOrder({ field, ascending: isSorted ? !order.ascending : !share })}
-          className={`min-h-11 flex-row items-center ${share && !isPhone ? 'justify-end' : ''}`}
+          className={`flex-row items-center ${share && !isPhone ? 'justify-end' : ''} min-h-11`}
         >
           <Text
             variant="custom"
@@ -113,7 +114,7 @@ export function RoomTable({ rooms, onOpen }: { rooms: RoomUsage[]; onOpen: (id: 
                 key={field}
                 role={part('cell')}
                 className={isPhone ? '' : 'items-end'}
-                style={{ flex: share }}
+                style={figureCell(share)}
               >
                 <Text variant="caption" className={order.field === field ? 'font-semibold' : ''}>
                   {format(room[field])}

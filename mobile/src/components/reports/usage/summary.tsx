@@ -16,6 +16,7 @@ interface Headline {
   topic: Topic;
   label: string;
   value: (figures: UsageFigures) => string;
+  unit?: string;
   basis: (figures: UsageFigures) => string;
   /** What is compared with the period before, in the unit that `change` names. */
   measure: (figures: UsageFigures) => number | null;
@@ -46,7 +47,8 @@ const HEADLINES: Headline[] = [
     topic: 'lengths',
     label: 'Booked · used',
     value: (f) => `${whole(f.avgBookedMinutes)} · ${whole(f.avgUsedMinutes)}`,
-    basis: () => 'minutes per meeting',
+    unit: 'min',
+    basis: () => 'average per meeting',
     measure: (f) => f.avgUsedMinutes,
     change: (size) => `${minutes(size)} used`,
   },
@@ -80,19 +82,21 @@ export function Summary({ report, onExplain }: Props) {
   const { totals, previous } = report;
   const before = daysIn(report) === 1 ? 'the day before' : `the ${daysIn(report)} days before`;
   const comparison = hasActivity(previous.totals)
-    ? `compared with ${before}`
-    : `no activity in ${before}`;
+    ? `versus ${before}`
+    : 'nothing earlier to compare';
   return (
     <GradientCard className={isPhone ? 'p-2' : 'p-3'}>
       <View className="flex-row flex-wrap">
         {HEADLINES.map((headline) => {
-          const { topic, label } = headline;
+          const { topic, label, unit } = headline;
           const [value, basis] = [headline.value(totals), headline.basis(totals)];
           const change = changeIn(headline, report);
           return (
             <Touchable
               key={topic}
-              label={[label, value, basis, change?.words].filter(Boolean).join(', ')}
+              label={[label, unit ? `${value} ${unit}` : value, basis, change?.words]
+                .filter(Boolean)
+                .join(', ')}
               onPress={() => onExplain(topic)}
               className={`items-start rounded-input px-3 py-2 ${isPhone ? 'w-1/2' : 'w-1/4'}`}
             >
@@ -108,6 +112,9 @@ export function Summary({ report, onExplain }: Props) {
                 className={`font-bold tracking-tight ${isPhone ? 'text-[32px]' : 'text-[38px]'}`}
               >
                 {value}
+                {unit && (
+                  <Text variant="label" tone="night" className="tracking-normal">{` ${unit}`}</Text>
+                )}
               </Text>
               <Text variant="custom" tone="night" className="text-[13px]">
                 {basis}

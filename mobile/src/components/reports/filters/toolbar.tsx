@@ -1,0 +1,46 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import Download from 'lucide-react-native/icons/download';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { IconButton } from '@/components/ui/button';
+import { Chip } from '@/components/ui/chip';
+import { useLayout } from '../use-layout';
+
+interface Props {
+  /** Given while one room is shown. */
+  onBack?: () => void;
+  onExport: () => void;
+  isExporting: boolean;
+  /** The filters' chips. */
+  children: ReactNode;
+}
+
+const ROUND = 'border border-line bg-card';
+
+/** One line at any width, because it stays in view: the chips scroll sideways if they must. */
+export function Toolbar({ onBack, onExport, isExporting, children }: Props) {
+  const ExportButton = useLayout().isPhone ? IconButton : Chip;
+  return (
+    <View className="flex-row gap-2">
+      {onBack && (
+        <IconButton icon={ArrowLeft} label="Back to all rooms" className={ROUND} onPress={onBack} />
+      )}
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={{ gap: 8 }}
+        style={{ borderRadius: 22 }}
+      >
+        {children}
+      </ScrollView>
+      <ExportButton
+        icon={isExporting ? Hourglass : Download}
+        label={isExporting ? 'Exporting' : 'Export CSV'}
+        aria-busy={isExporting}
+        className={ROUND}
+        onPress={onExport}
+      />
+    </View>
+  );
+}
