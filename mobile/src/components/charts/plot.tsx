@@ -10,6 +10,7 @@ export default function Plot(props: PlotProps) {
   return (
     <Pressable
       accessible={false}
+      testID="plot"
       onPress={({ nativeEvent: { locationX: x, locationY: y } }) =>
         chart.current?.dispatchAction({ type: 'showTip', x, y })
       }
