@@ -81,7 +81,7 @@ async function addUp(reading: Reading, org: Organisation, filter: RangeFilter & 
     rooms: rooms.flatMap(({ isRemoved, open, ...room }) => {
       const figures = ledger.room(room.roomId);
       const wasGone = isRemoved && open.last < ledger.run.first && !hasActivity(figures);
-      return wasGone && !roomId ? [] : { ...room, ...figures };
+      return wasGone && !roomId ? [] : Object.assign(figures, room);
     }),
     days: ledger.days(),
     busyHours: ledger.busyHours(),

@@ -30,7 +30,7 @@ function ChipWithSheet({ label, icon, isNarrowed, children }: ChipProps) {
         trailingIcon={icon ? undefined : ChevronDown}
         selected={isNarrowed}
         aria-expanded={isOpen}
-        style={{ maxWidth: 240, outlineOffset: -2 }}
+        style={{ maxWidth: 240 }}
         onPress={() => setOpen(true)}
       />
       {isOpen && children(() => setOpen(false))}

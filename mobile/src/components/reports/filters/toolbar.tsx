@@ -2,7 +2,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Download from 'lucide-react-native/icons/download';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { IconButton } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
 import { useLayout } from '../use-layout';
@@ -18,22 +18,14 @@ interface Props {
 
 const ROUND = 'border border-line bg-card';
 
-/** One line at any width, because it stays in view: the chips scroll sideways if they must. */
 export function Toolbar({ onBack, onExport, isExporting, children }: Props) {
   const ExportButton = useLayout().isPhone ? IconButton : Chip;
   return (
-    <View className="flex-row gap-2">
+    <View className="flex-row items-start gap-2">
       {onBack && (
         <IconButton icon={ArrowLeft} label="Back to all rooms" className={ROUND} onPress={onBack} />
       )}
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={{ gap: 8 }}
-        style={{ borderRadius: 22 }}
-      >
-        {children}
-      </ScrollView>
+      <View className="shrink grow flex-row flex-wrap gap-2">{children}</View>
       <ExportButton
         icon={isExporting ? Hourglass : Download}
         label={isExporting ? 'Exporting' : 'Export CSV'}
