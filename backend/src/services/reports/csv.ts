@@ -11,7 +11,7 @@ import { batchesOf } from '../../db/rows';
 import type { Database } from '../../db/tables';
 import { readLogPage, type LogScope } from './log';
 
-const ROWS_AT_ONCE = 250;
+const ROWS_AT_ONCE = 80;
 
 const FOR_SPREADSHEETS: Options = {
   record_delimiter: 'windows',
