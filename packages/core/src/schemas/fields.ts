@@ -2,11 +2,18 @@ import { z } from 'zod';
 import { tidyLine } from '../text';
 import { isTimeZone } from '../time';
 
+// Groupware writes "for ever" as the year 9999, which an offset can carry past what ISO 8601 holds.
+const [EARLIEST, LATEST] = [
+  Date.parse('0001-01-01T00:00Z'),
+  Date.parse('9999-12-31T23:59:59.999Z'),
+];
+const inRange = (time: number) => Math.min(Math.max(time, EARLIEST), LATEST);
+
 /** ISO 8601 on the wire, epoch milliseconds in code. */
 export const instant = z.codec(
   z.iso.datetime({ offset: true, error: 'Give a time such as 2027-03-04T10:00:00Z' }),
   z.number(),
-  { decode: Date.parse, encode: (time) => new Date(time).toISOString() },
+  { decode: Date.parse, encode: (time) => new Date(inRange(time)).toISOString() },
 );
 
 export const id = z.guid('Give a UUID').toLowerCase();

@@ -48,6 +48,8 @@ function* unfoldedLines(file: Buffer): Generator<string> {
 }
 
 const NESTING_LIMIT = 10;
+// A real file reaches the limit on size first.
+const BLOCK_LIMIT = 200_000;
 
 class Outline {
   readonly calendars: Component[] = [];
@@ -80,9 +82,17 @@ class Outline {
 export async function parseCalendars(file: Buffer, slices = new Slices()): Promise<Component[]> {
   if (file.length === 0) throw new GroupwareError('bad_reply', 'The calendar came back empty.');
   const outline = new Outline();
+  let edges = 0;
   for (const line of unfoldedLines(file)) {
     if (slices.isSpent) await slices.next();
     const [, edge, name] = /^(BEGIN|END): *([\w-]+)$/i.exec(line) ?? [];
+    if (edge && ++edges > 2 * BLOCK_LIMIT) {
+      const limit = BLOCK_LIMIT.toLocaleString('en');
+      throw new GroupwareError(
+        'too_large',
+        `The calendar has more than ${limit} parts, the limit.`,
+      );
+    }
     if (edge && name) outline[edge.length === 3 ? 'end' : 'begin'](name.toUpperCase());
     else if (outline.calendars.length === 0 && line.startsWith('<')) throw notACalendar();
     else if (line !== '') outline.open.at(-1)?.lines.push(line);

@@ -47,6 +47,13 @@ function isMoreThanHourly({ parts }: Rule): boolean {
   return Number(parts.get('INTERVAL') ?? 1) < stepsInAnHour || splitsTheHour;
 }
 
+/** Stepping through another calendar's days takes seconds. A lunar anniversary is quick. */
+function isSlowToConvert({ parts }: Rule): boolean {
+  if ((parts.get('RSCALE') ?? 'GREGORIAN') === 'GREGORIAN') return false;
+  const picksDays = [...parts.keys()].some((key) => /^BY(?!MONTH)/.test(key));
+  return parts.get('FREQ') !== 'YEARLY' || picksDays;
+}
+
 function expand(rule: Rule, first: number, span: Interval, count: number | null): number[] {
   const parts = [...rule.parts, ...(count === null ? [] : [['COUNT', count]])];
   const text = parts.map((part) => part.join('=')).join(';');
@@ -72,6 +79,7 @@ export function ruleWalls(rule: Rule, first: number, { start, end }: Interval): 
   const span = { start: Math.max(start, first), end: last };
   if (span.end < span.start) return [];
   if (isMoreThanHourly(rule)) throw new UnreadableError('it repeats more often than hourly');
+  if (isSlowToConvert(rule)) throw notValid();
   // Without COUNT the library jumps straight to the span, however old or impossible the rule.
   const uncounted = expand(rule, first, span, null);
   if (uncounted.length === 0 || rule.count === null) return uncounted;
