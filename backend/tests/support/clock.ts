@@ -1,6 +1,6 @@
 type Time = number | string;
 
-export const toInstant = (time: Time) => (typeof time === 'string' ? Date.parse(time) : time);
+const toInstant = (time: Time) => (typeof time === 'string' ? Date.parse(time) : time);
 
 /** Stands still between settings, unless it is `running`. */
 export function settableClock(start: Time, { running = false, onSet = () => {} } = {}) {

@@ -14,7 +14,7 @@ export interface Tablet {
   watchMark: number;
 }
 
-export const unknownDevice = () =>
+const unknownDevice = () =>
   new RequestError(401, 'device_unknown', 'This tablet is not paired with a room');
 
 const selectTablet = (db: Database) =>
