@@ -1,4 +1,8 @@
+import { setImmediate } from 'node:timers/promises';
 import { EVERY_ROOM } from '../../db/cluster';
+import { batchesOf } from '../../db/rows';
+
+const ROOMS_WOKEN_AT_ONCE = 10;
 
 /** The long polls that wait in this process, by room. */
 export class RoomWatchers {
@@ -30,8 +34,20 @@ export class RoomWatchers {
 
   wake(roomId: string): void {
     this.#lastChange.set(roomId, ++this.#changeCount);
-    const rooms = roomId === EVERY_ROOM ? this.#waiting.values() : [this.#waiting.get(roomId)];
-    for (const waiting of rooms) waiting?.forEach((finish) => finish());
+    if (roomId === EVERY_ROOM) void this.#wakeInSlices();
+    else this.#finish(roomId);
+  }
+
+  #finish(roomId: string): void {
+    this.#waiting.get(roomId)?.forEach((finish) => finish());
+  }
+
+  /** Answering thousands at once would keep a check-in waiting for seconds. */
+  async #wakeInSlices(): Promise<void> {
+    for (const roomIds of batchesOf([...this.#waiting.keys()], ROOMS_WOKEN_AT_ONCE)) {
+      for (const roomId of roomIds) this.#finish(roomId);
+      if (!this.#closed) await setImmediate();
+    }
   }
 
   close(): void {
