@@ -70,8 +70,12 @@ async function addUp(reading: Reading, org: Organisation, filter: RangeFilter & 
     return ledger;
   }
   const before = periodBefore(filter);
-  const previous = await ledgerOf(before, { withHours: false });
-  const ledger = await ledgerOf(filter, { withHours: true });
+  // Side by side, because PostgreSQL can answer several slices at once.
+  const [previous, ledger, repeats] = await Promise.all([
+    ledgerOf(before, { withHours: false }),
+    ledgerOf(filter, { withHours: true }),
+    placeInZone(reading.time, filter).then((run) => readRepeatNoShows(reading, names, run)),
+  ]);
 
   return {
     from,
@@ -85,7 +89,7 @@ async function addUp(reading: Reading, org: Organisation, filter: RangeFilter & 
     }),
     days: ledger.days(),
     busyHours: ledger.busyHours(),
-    ...(await readRepeatNoShows(reading, names, ledger.run)),
+    ...repeats,
   };
 }
 
