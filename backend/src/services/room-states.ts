@@ -1,12 +1,15 @@
 import {
   bandAt,
+  checkInOpensAt,
   daysAround,
+  groupBy,
   HOUR,
   instantChoices,
   type Band,
   type Booking,
   type FreeRoom,
   type LiveRoom,
+  type TabletPresence,
 } from '@doorplate/core';
 import { sql } from 'kysely';
 import type { Context } from '../context';
@@ -46,21 +49,27 @@ export async function listLiveRooms(context: Context, orgId: string): Promise<Li
     (await selectRooms(db, orgId).execute()).sort(byName),
   );
   const tablets = await presence.tablets(db, 'orgId', orgId);
-  const paired = new Set(tablets.map(({ roomId }) => roomId));
-  const online = new Set(
-    tablets.filter((tablet) => isOnline(tablet, clock.now())).map(({ roomId }) => roomId),
-  );
-  const whyNoRelease = ({ id, active }: Row<'rooms'>): LiveRoom['cannotRelease'] => {
-    if (!active) return 'inactive';
-    if (!paired.has(id)) return 'no_tablet';
-    return online.has(id) ? null : 'tablet_offline';
+  const tabletsByRoom = groupBy(tablets, ({ roomId }) => [roomId]);
+  const whyNoRelease = (
+    room: Row<'rooms'>,
+    current: Band['current'],
+  ): LiveRoom['cannotRelease'] => {
+    const now = clock.now();
+    const own = tabletsByRoom.get(room.id);
+    if (!room.active) return 'inactive';
+    if (!own) return 'no_tablet';
+    const offline = own.filter((tablet) => !isOnline(tablet, now));
+    // One that went quiet after check-in opened may hold a check-in, so the release waits for it.
+    const isAwaited = ({ lastSeenAt }: TabletPresence) =>
+      current?.state === 'scheduled' && lastSeenAt >= checkInOpensAt(current);
+    return offline.length === own.length || offline.some(isAwaited) ? 'tablet_offline' : null;
   };
   return rooms.map(({ room, band: { state, current, next } }) => ({
     ...roomFromRow(room),
     state,
     current,
     next,
-    cannotRelease: whyNoRelease(room),
+    cannotRelease: whyNoRelease(room, current),
   }));
 }
 

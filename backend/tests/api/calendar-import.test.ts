@@ -148,7 +148,9 @@ describe('between imports', () => {
   test('a room with a tablet online is checked every 20 s, and no other', async () => {
     const site = await birch();
     await site.addRoom({ name: 'Alder', calendarResourceId: 'alder' });
-    await site.settle();
+    // The first check has nothing to compare with, so it imports.
+    await site.runJob('checkCalendars');
+    site.clock.advance(20 * SECOND);
     site.groupware.requests.length = 0;
     await site.runJob('checkCalendars');
     site.groupware.put({ start: at('14:00'), end: at('15:00') });

@@ -103,6 +103,8 @@ create table bookings (
   "receivedInVersion" bigint,
   "graceFrom" bigint not null,
   "checkInDeadline" bigint,
+  "formerStart" bigint,
+  "formerEnd" bigint,
   "externalId" text,
   "seriesId" text,
   "calendarStart" bigint not null,

@@ -1,4 +1,5 @@
 import {
+  blocksRoom,
   isEntryOf,
   isSameSlot,
   noChanges,
@@ -12,6 +13,7 @@ import { flag } from '../../db/rows';
 import type { Row } from '../../db/tables';
 import { changeRoom } from '../room-transaction';
 import { findBooking } from '../schedule';
+import { importWindow } from './import';
 import {
   GroupwareError,
   type CalendarWriter,
@@ -37,11 +39,13 @@ const RELEASE_REASONS = {
 };
 
 async function readAgain(
-  { provider, calendar, booking }: WriteAttempt,
+  { context, provider, calendar, booking }: WriteAttempt,
   link: Pick<Booking, 'externalId' | 'holdKey'>,
 ): Promise<CalendarEntry | undefined> {
-  const slot = { start: booking.calendarStart, end: Math.max(booking.calendarEnd, booking.end) };
-  const { entries, unreadable } = await provider.read(calendar, slot);
+  // The import's own window, so that entries get the ids that the import gave them.
+  const { start, end } = importWindow(context.clock.now(), calendar.zone);
+  const window = { start: Math.min(start, booking.calendarStart), end };
+  const { entries, unreadable } = await provider.read(calendar, window);
   const entry = entries.find((each) => isEntryOf(link, each));
   const mayBeIt = unreadable.find(
     ({ id }) => id === null || id === link.externalId || id === booking.seriesId,
@@ -52,7 +56,7 @@ async function readAgain(
 
 /** Changes the booking as it stands now, since it may have moved on while we talked to the groupware. */
 function amend(
-  { context, write }: WriteAttempt,
+  { context, write }: Pick<WriteAttempt, 'context' | 'write'>,
   decide: (booking: Booking, now: number) => Partial<RoomChanges>,
 ) {
   return changeRoom(context, write.roomId, async (locked) => {
@@ -136,6 +140,12 @@ async function create(attempt: WriteAttempt): Promise<void> {
     bookings: current.holdKey === key ? [{ ...current, externalId }] : [],
   }));
 }
+
+/** For a release that the groupware accepted, when no read could confirm it. */
+export const assumeEntryGone = (context: Context, write: Row<'calendar_writes'>) =>
+  amend({ context, write }, (booking) => ({
+    bookings: blocksRoom(booking) ? [] : [{ ...booking, inCalendar: false }],
+  }));
 
 const WRITES = { release, change_end: changeEnd, create };
 

@@ -5,7 +5,7 @@ import { findBooking } from '../schedule';
 import { explain, findLinkedRoom, forEachRoom, LONGEST_PAUSE, withGroupware } from './groupware';
 import { importRoom } from './import';
 import { GroupwareError } from './providers/provider';
-import { carryOut } from './write-back';
+import { assumeEntryGone, carryOut } from './write-back';
 
 type Write = Row<'calendar_writes'>;
 
@@ -46,9 +46,9 @@ async function attempt(context: Context, write: Write): Promise<boolean> {
 }
 
 /** In order for each booking: a write that fails holds back only that booking's later ones. */
-async function drain(context: Context, roomId: string): Promise<boolean> {
+async function drain(context: Context, roomId: string): Promise<Write[]> {
   const heldBack = new Set<string>();
-  let wroteAny = false;
+  const done: Write[] = [];
   for (let seq = 0; ;) {
     // One at a time, because leaving a calendar empties the queue.
     const write = await context.db
@@ -59,10 +59,10 @@ async function drain(context: Context, roomId: string): Promise<boolean> {
       .orderBy('seq')
       .limit(1)
       .executeTakeFirst();
-    if (!write) return wroteAny;
+    if (!write) return done;
     seq = write.seq;
     const isDue = !heldBack.has(write.bookingId) && write.nextAttemptAt <= context.clock.now();
-    if (isDue && (await attempt(context, write))) wroteAny = true;
+    if (isDue && (await attempt(context, write))) done.push(write);
     else heldBack.add(write.bookingId);
   }
 }
@@ -73,9 +73,10 @@ function writeRoomBack(context: Context, roomId: string): Promise<void> {
   return calendar.writes.run(roomId, async () => {
     const lock = `calendar writes ${roomId}`;
     if (!(await cluster.tryLock(lock))) return;
-    const wroteAny = await drain(context, roomId).finally(() => cluster.unlock(lock));
+    const done = await drain(context, roomId).finally(() => cluster.unlock(lock));
     // Seeing a released entry gone is what tells a later reinstatement from a stale copy.
-    if (wroteAny) await importRoom(context, roomId);
+    if (done.length === 0 || (await importRoom(context, roomId))) return;
+    for (const write of done) if (write.kind === 'release') await assumeEntryGone(context, write);
   });
 }
 

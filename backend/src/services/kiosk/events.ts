@@ -7,7 +7,6 @@ import {
   SECOND,
   type DoorEvent,
   type RefusalCode,
-  type RoomChanges,
 } from '@doorplate/core';
 import type { Context } from '../../context';
 import { waitAtMost } from '../../lib/background';
@@ -35,16 +34,22 @@ async function isRepeat({ trx, room }: LockedRoom, event: DoorEvent): Promise<bo
   return logged !== undefined;
 }
 
-/** Two tablets ring for the same end, and it is logged once. */
-async function isAlarmLogged({ trx }: LockedRoom, { log: [entry] }: RoomChanges): Promise<boolean> {
-  if (entry?.type !== 'alarm_fired') return false;
+/** Whether what the room's other tablet has logged leaves nothing for this event to do. */
+async function isOvertaken({ trx }: LockedRoom, tablet: Tablet, event: DoorEvent) {
+  if (event.type !== 'alarm_fired' && event.type !== 'check_out') return false;
   const logged = await trx
     .selectFrom('room_events')
-    .select(['type', 'detail'])
-    .where('bookingId', '=', entry.bookingId)
+    .select(['type', 'at', 'deviceId', 'detail'])
+    .where('bookingId', '=', event.bookingId)
     .execute();
+  if (event.type === 'alarm_fired') {
+    const end = new Date(event.end).toISOString();
+    return logged.some(({ type, detail }) => type === event.type && detail.includes(end));
+  }
+  // A check-out that waited offline must not end a meeting that people have since shown is going on.
   return logged.some(
-    ({ type, detail }) => type === entry.type && detail === JSON.stringify(entry.detail),
+    ({ type, at, deviceId }) =>
+      (type === 'check_in' || type === 'extend') && at > event.at && deviceId !== tablet.id,
   );
 }
 
@@ -81,7 +86,7 @@ export async function recordDoorEvent(context: Context, tablet: Tablet, event: D
     const bookings = await bookingsAround(locked, event);
     const changes = decideDoorEvent(event, factsOf(locked, bookings));
     if (isRefusal(changes)) throw refusal(changes.refused);
-    if (await isAlarmLogged(locked, changes)) return;
+    if (await isOvertaken(locked, tablet, event)) return;
     const log = changes.log.map((entry) => ({ ...entry, deviceId: tablet.id }));
     await locked.save({ ...changes, log }, bookings);
   });

@@ -81,7 +81,7 @@ export async function answerPoll(context: Context, tablet: Tablet, query: PollQu
     canSound: canSound === undefined ? null : flag(canSound),
   });
 
-  const view = await deliver(context, tablet, { ...heard, replaces: wait > 0 ? since : undefined });
+  const view = await deliver(context, tablet, { ...heard, replaces: since || undefined });
   if (since !== view.version || wait === 0) return reply(context, tablet, view, since);
 
   const untilNextMoment = nextMoment(view, arrivedAt) - context.clock.now();

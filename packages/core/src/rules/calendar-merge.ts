@@ -1,7 +1,7 @@
 import { groupBy } from '../group-by';
 import type { Booking } from '../schemas/booking';
 import { organiserName, PRIVATE_TITLE, publicTitle } from '../text';
-import { lengthInMinutes, overlaps, SECOND, type Interval } from '../time';
+import { HOUR, lengthInMinutes, overlaps, SECOND, type Interval } from '../time';
 import { newBooking, placedAt } from './new-booking';
 import { blocksRoom } from './occupancy';
 import { withGraceFrom } from './release';
@@ -75,7 +75,11 @@ function followEntry(before: Booking, entry: CalendarEntry, room: RoomFacts): Bo
     const keepsDoorEnd = hasKnownEnd(before, entry) && entry.start < before.end;
     return { ...booking, ...placedAt(entry, room), end: keepsDoorEnd ? before.end : entry.end };
   }
-  if (startMoved) return { ...booking, ...placedAt(entry, room) };
+  if (startMoved) {
+    const former =
+      before.receivedAt === null ? {} : { formerStart: before.start, formerEnd: before.end };
+    return { ...booking, ...former, ...placedAt(entry, room) };
+  }
   const resized = { ...booking, end: entry.end, allDay: entry.allDay };
   // No countdown was running for a long booking or one that was over, so its grace starts now.
   const graceFrom = before.checkInDeadline === null || before.end <= room.now ? room.now : 0;
@@ -93,6 +97,19 @@ function isLeftOverFrom(past: Booking, entry: CalendarEntry, now: number): boole
   // An entry that left the calendar and is back was reinstated. A hold of ours may just be late.
   const neverLeft = past.inCalendar || past.holdKey !== null;
   return neverLeft && isSameSlot(past, entry);
+}
+
+/** The organiser lengthened a meeting as it ran out. Its people never left, so they stay checked in. */
+function carriedOverCheckIn(own: readonly Booking[], entry: CalendarEntry, now: number) {
+  const ranOut = own.find(
+    (past) =>
+      past.state === 'completed' &&
+      past.checkedOutAt === null &&
+      past.inCalendar &&
+      now - past.end < HOUR &&
+      overlaps(past, entry),
+  );
+  return ranOut && ({ state: 'checked_in', checkedInAt: ranOut.end } as const);
 }
 
 const isUnchanged = (before: Booking, after: Booking) =>
@@ -158,7 +175,8 @@ export function mergeCalendarRead(
         each.organiserName === organiserName(entry.organiser),
     );
     if (!renamed) {
-      const link = { externalId: entry.externalId, inCalendar: true };
+      const checkIn = carriedOverCheckIn(byKey.get(entry.externalId) ?? [], entry, now);
+      const link = { externalId: entry.externalId, inCalendar: true, ...checkIn };
       added.push(newBooking(room, entry, { source: 'calendar', ...describedBy(entry), ...link }));
     } else if (blocksRoom(renamed)) merged.set(renamed, followEntry(renamed, entry, room));
     else merged.set(renamed, linkedTo(renamed, entry));

@@ -1,23 +1,17 @@
 import type { Booking } from '../schemas/booking';
 import type { DoorAction, DoorEvent, InstantBook } from '../schemas/kiosk';
 import { INSTANT_TITLE } from '../text';
+import { MINUTE } from '../time';
 import { judgeAction, refuseInstantBooking } from './door-actions';
+import { checkInBeforeMove, restoreLostBooking, successorOf } from './late-check-in';
 import { newBooking } from './new-booking';
-import { firstBlocker } from './occupancy';
 import { isRefusal, refuse, type Refusal } from './refusal';
 import { completedIfOver, withGraceFrom } from './release';
-import { noChanges, type LogEntry, type RoomChanges, type RoomFacts } from './room-changes';
+import { logEntry, noChanges, type RoomChanges, type RoomFacts } from './room-changes';
 
 // What a tablet's event means for the stored room: its bookings, its log and its calendar.
 
 const iso = (instant: number) => new Date(instant).toISOString();
-
-const logEntry = ({ id, type, at }: DoorEvent, booking: Booking): LogEntry => ({
-  id,
-  type,
-  at,
-  bookingId: booking.id,
-});
 
 function bookInstantly(event: InstantBook, room: RoomFacts): RoomChanges | Refusal {
   const refusal = refuseInstantBooking(event, room.bookings, room.now);
@@ -41,46 +35,6 @@ function bookInstantly(event: InstantBook, room: RoomFacts): RoomChanges | Refus
   };
 }
 
-/** A check-in that was made in time, and arrived after the booking had lost the room. */
-function restore(
-  event: DoorAction,
-  lost: Booking,
-  checkedIn: Booking,
-  room: RoomFacts,
-): RoomChanges {
-  const { now } = room;
-  const wasReleased = lost.state === 'auto_cancelled';
-  const log = [logEntry(event, lost)];
-  const noted = { at: now, bookingId: lost.id };
-  if (wasReleased)
-    log.push({ ...noted, type: 'release_undone', detail: { reason: 'late_check_in' } });
-
-  let booking = checkedIn;
-  const bookedSince = room.bookings.filter((other) => other.updatedAt >= lost.updatedAt);
-  const rest = { start: Math.max(now, lost.start), end: lost.end };
-  const rival = now < lost.end ? firstBlocker(bookedSince, rest) : undefined;
-  if (rival) {
-    log.push({ ...noted, type: 'clash', detail: { otherBookingId: rival.id } });
-    // The people inside keep the room until the other booking starts, if it has not yet.
-    booking =
-      rival.start > rest.start
-        ? { ...booking, end: rival.start }
-        : { ...booking, state: 'completed' };
-  }
-
-  booking = completedIfOver(booking, now);
-  if (booking.state !== 'checked_in') return { bookings: [booking], log, writes: [] };
-  booking = { ...booking, externalId: null, inCalendar: false };
-  if (!wasReleased) return { bookings: [booking], log, writes: [] };
-  booking = {
-    ...booking,
-    releasedExternalId: lost.externalId,
-    holdKey: room.newId(),
-    calendarEnd: booking.end,
-  };
-  return { bookings: [booking], log, writes: [{ kind: 'create', booking }] };
-}
-
 /** The booking as it stood on the door when the tablet acted. */
 function asTabletSawIt(booking: Booking, event: DoorAction, graceMin: number): Booking {
   if (event.type !== 'check_in') return booking;
@@ -91,8 +45,11 @@ function asTabletSawIt(booking: Booking, event: DoorAction, graceMin: number): B
 }
 
 function actOnBooking(event: DoorAction, room: RoomFacts): RoomChanges | Refusal {
-  const stored = room.bookings.find(({ id }) => id === event.bookingId);
-  if (!stored) return refuse('booking_unknown');
+  const named = room.bookings.find(({ id }) => id === event.bookingId);
+  if (!named) return refuse('booking_unknown');
+  const forFormerTime = checkInBeforeMove(event, named, room);
+  if (forFormerTime) return forFormerTime;
+  const stored = (event.type === 'extend' && successorOf(named, room.bookings)) || named;
   const before = asTabletSawIt(stored, event, room.graceMin);
   const after = judgeAction(event, before, room.bookings, room.graceMin);
   if (isRefusal(after)) return after;
@@ -103,13 +60,15 @@ function actOnBooking(event: DoorAction, room: RoomFacts): RoomChanges | Refusal
   }
   if (after === before) return noChanges();
   if (event.type === 'check_in') {
-    if (stored.state !== 'scheduled') return restore(event, stored, after, room);
+    if (stored.state !== 'scheduled') return restoreLostBooking(event, stored, after, room);
     return { bookings: [completedIfOver(after, room.now)], log: [entry], writes: [] };
   }
 
   const endMoved = after.end !== before.end;
   const doorEnds = endMoved ? [...after.doorEnds, after.end] : after.doorEnds;
-  const booking = completedIfOver({ ...after, doorEnds }, room.now);
+  // An entry that moved while the meeting counted as over may belong to another booking by now.
+  const externalId = before.state === 'completed' && !before.inCalendar ? null : after.externalId;
+  const booking = completedIfOver({ ...after, doorEnds, externalId }, room.now);
   const writes: RoomChanges['writes'] = [];
   if (endMoved) writes.push({ kind: 'change_end', booking });
   if (booking.state === 'cancelled') writes.push({ kind: 'release', booking });
@@ -123,8 +82,8 @@ function actOnBooking(event: DoorAction, room: RoomFacts): RoomChanges | Refusal
 
 export function decideDoorEvent(sent: DoorEvent, room: RoomFacts): RoomChanges | Refusal {
   const event = { ...sent, at: Math.min(sent.at, room.now) };
-  // People may still leave a room that went out of service while they were in it.
+  // People may still leave a room that went out of service, and a queued tap came before it did.
   const takesRoom = event.type !== 'check_out' && event.type !== 'alarm_fired';
-  if (takesRoom && !room.active) return refuse('room_inactive');
+  if (takesRoom && !room.active && room.now - event.at <= MINUTE) return refuse('room_inactive');
   return event.type === 'instant_book' ? bookInstantly(event, room) : actOnBooking(event, room);
 }

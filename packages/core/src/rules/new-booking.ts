@@ -41,6 +41,8 @@ export function newBooking(
     checkedInAt: null,
     checkedOutAt: null,
     updatedAt: room.now,
+    formerStart: null,
+    formerEnd: null,
     externalId: null,
     seriesId: null,
     inCalendar: false,

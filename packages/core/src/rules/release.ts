@@ -17,7 +17,7 @@ export interface Delivery {
   version: number;
   /** It holds the bookings that start before this. */
   horizon: number;
-  /** The older version that a long-polling tablet says it has. */
+  /** The version that the tablet says it has. */
   replaces?: number;
 }
 
@@ -29,11 +29,13 @@ export function withGraceFrom(booking: Booking, from: number, graceMin: number):
   return unmoved ? booking : { ...booking, graceFrom, checkInDeadline };
 }
 
-function isFirstReceipt(booking: Booking, delivery: Delivery, tabletCount: number): boolean {
-  if (booking.start >= delivery.horizon) return false;
-  if (booking.receivedInVersion === null) return true;
-  // The room's only tablet shows that the reply which carried this booking never reached it.
-  return tabletCount === 1 && (delivery.replaces ?? Infinity) < booking.receivedInVersion;
+function isFirstReceipt(booking: Booking, delivery: Delivery, tablets: readonly TabletPresence[]) {
+  const { start, receivedAt, receivedInVersion } = booking;
+  if (start >= delivery.horizon) return false;
+  if (receivedAt === null || receivedInVersion === null) return true;
+  // The only tablet that can have had it shows that the reply which carried it never arrived.
+  const heardSince = tablets.filter(({ lastSeenAt }) => lastSeenAt >= receivedAt);
+  return heardSince.length === 1 && (delivery.replaces ?? Infinity) < receivedInVersion;
 }
 
 function isNoShow(booking: Booking, watching: TabletPresence[], graceMin: number): boolean {
@@ -51,7 +53,7 @@ function reviewScheduled(
   delivery?: Delivery,
 ): Booking {
   let reviewed = booking;
-  if (delivery && now < booking.end && isFirstReceipt(booking, delivery, tablets.length)) {
+  if (delivery && now < booking.end && isFirstReceipt(booking, delivery, tablets)) {
     // Nobody relies on a deadline that no door has shown, so it follows today's grace setting.
     const checkInDeadline = booking.receivedAt === null ? null : booking.checkInDeadline;
     reviewed = {

@@ -1,5 +1,6 @@
 import type { Booking } from '../schemas/booking';
 import type { CalendarWriteKind } from '../schemas/calendar';
+import type { DoorEvent } from '../schemas/kiosk';
 import type { RoomEvent } from '../schemas/room-event';
 
 /** What the server's rules decide. It is stored in one transaction, or not at all. */
@@ -27,3 +28,10 @@ export interface RoomFacts {
 }
 
 export const noChanges = (): RoomChanges => ({ bookings: [], log: [], writes: [] });
+
+export const logEntry = ({ id, type, at }: DoorEvent, booking: Booking): LogEntry => ({
+  id,
+  type,
+  at,
+  bookingId: booking.id,
+});

@@ -40,6 +40,9 @@ export const booking = doorBooking.extend({
   receivedInVersion: z.number().nullable(),
   /** When its grace period began: the start, or later if nobody could have checked in then. */
   graceFrom: instant,
+  /** The time that a tablet last had for it before it moved, which an offline one still shows. */
+  formerStart: instant.nullable(),
+  formerEnd: instant.nullable(),
 
   externalId: z.string().nullable(),
   seriesId: z.string().nullable(),
