@@ -1,8 +1,10 @@
 import { Kysely, PostgresDialect } from 'kysely';
 import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import type { ClientBase } from 'pg';
 import { StartError } from '../lib/errors';
 import { codeOf, reasonOf } from '../lib/log';
+import { fingerprint } from '../lib/secrets';
 import { sqliteDialect } from './sqlite-dialect';
 import type { Database } from './tables';
 
@@ -58,13 +60,24 @@ export async function connectToPostgres(url: string) {
   }
 }
 
+/** Ends a query that is run so often that PostgreSQL should plan it once for each connection. */
+export const KEEP_PREPARED = '/* keep prepared */';
+
+function prepareMarkedQueries(client: ClientBase): ClientBase {
+  const send = client.query.bind(client);
+  const query = (text: string, values?: unknown[]) =>
+    send({ text, values, name: text.endsWith(KEEP_PREPARED) ? fingerprint(text) : undefined });
+  return Object.assign(client, { query });
+}
+
 async function openPostgres(url: string, onError: (error: unknown) => void): Promise<Database> {
   const { default: pg } = await import('pg');
   pg.types.setTypeParser(pg.types.builtins.INT8, Number);
   pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
   const pool = new pg.Pool({
     ...postgresOptions(url),
-    onConnect: (client) => client.on('error', ignore).query(NOTICE_DEAD_PEERS),
+    onConnect: (client) =>
+      prepareMarkedQueries(client).on('error', ignore).query(NOTICE_DEAD_PEERS),
   });
   pool.on('error', onError);
   return new Kysely({ dialect: new PostgresDialect({ pool }) });

@@ -1,4 +1,6 @@
+import { sql } from 'kysely';
 import type { Context } from '../../context';
+import { KEEP_PREPARED } from '../../db/connection';
 import type { Database } from '../../db/tables';
 import { RequestError } from '../../lib/errors';
 
@@ -25,6 +27,7 @@ const selectTablet = (db: Database) =>
     .select(['revision as roomRevision', 'syncedAt as calendarSyncedAt'])
     .where('deviceSecretHash', '=', '')
     .$narrowType<{ pairedAt: number }>()
+    .modifyEnd(sql.raw(KEEP_PREPARED))
     .compile();
 
 // Every request of every tablet runs it, and building it takes longer than running it.
