@@ -1,6 +1,6 @@
 import { calendarSignIn, HOUR, SECOND } from '@doorplate/core';
 import type { LimitFunction } from 'p-limit';
-import { setTimeout } from 'node:timers/promises';
+import { setImmediate, setTimeout } from 'node:timers/promises';
 import type { Context } from '../../context';
 import type { Row } from '../../db/tables';
 import { waitAtMost } from '../../lib/background';
@@ -107,16 +107,23 @@ export function explain({ logError, background }: Context, error: unknown): stri
 }
 
 const LONGEST_TURN = 2 * SECOND;
+const LOOP_TURNS_FOR_TABLETS = 8;
+
+/** Node accepts one connection for each turn of its loop, so back-to-back rooms would keep taps out. */
+async function letTabletsIn(): Promise<void> {
+  for (let turn = 0; turn < LOOP_TURNS_FOR_TABLETS; turn++) await setImmediate();
+}
 
 /** Works on rooms side by side. A slow one gives up its turn and goes on, holding up no other. */
 export async function forEachRoom(
-  { background }: Context,
+  { background, calendar }: Context,
   slots: LimitFunction,
   roomIds: readonly string[],
   work: (roomId: string) => Promise<unknown>,
 ): Promise<void> {
   const started: Promise<unknown>[] = [];
-  await slots.map(roomIds, (roomId) => {
+  await slots.map(roomIds, async (roomId) => {
+    await calendar.starts(letTabletsIn);
     const task = background.run(() => work(roomId));
     started.push(task);
     return waitAtMost(LONGEST_TURN, task);
