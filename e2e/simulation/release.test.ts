@@ -30,13 +30,31 @@ describe('a door that nobody could have checked in at gives the meeting a fresh 
     expect([world.tablet.band().state, await world.logged()]).toEqual(['vacant', ['auto_cancel']]);
   });
 
-  test('even if its clock was set back while it was off', async () => {
+  test.each([
+    ['was set back', -HOUR / 3],
+    ['stood still', -35 * MINUTE],
+  ])('even if its clock %s while it was off', async (_, clockError) => {
     const { tablet, passTo, logged } = await bookedWorld();
     tablet.switchOff();
-    tablet.clockError = -HOUR / 3;
+    tablet.clockError = clockError;
     await passTo('10:20');
     await tablet.switchOn();
     await passTo('10:29:50');
+    expect([tablet.band().state, await logged()]).toEqual(['awaiting_check_in', []]);
+    await passTo('10:30:05');
+    expect(await logged()).toEqual(['auto_cancel']);
+  });
+
+  test('or it woke offline, and showed the wrong time until the network came back', async () => {
+    const { tablet, passTo, logged } = await bookedWorld();
+    tablet.switchOff();
+    Object.assign(tablet, { network: 'down', clockError: -HOUR / 2 });
+    await passTo('09:58');
+    await tablet.switchOn();
+    await passTo('10:15');
+    expect(tablet.band().openForCheckIn).toEqual([]);
+    tablet.network = 'up';
+    await passTo('10:24');
     expect([tablet.band().state, await logged()]).toEqual(['awaiting_check_in', []]);
   });
 });

@@ -43,6 +43,7 @@ export function mountTablet(world, { disk = new Map(), clockError = 0 } = {}) {
     },
     http: { json },
     clock: { now: () => world.site.clock.now() + tablet.clockError, after: world.after },
+    afterPaint: (run) => run(),
     createAlarm: () => ({
       schedule() {},
       cancel() {},

@@ -124,6 +124,21 @@ test('waking inside the lead shows the overlay, and adds no sound to the notific
   expect(system.sounds).toEqual(['notification']);
 });
 
+test('opened by a tap on its notification it adds no sound, and rings again after Extend', async () => {
+  const { id } = await meetingInUse();
+  await setAppState('background');
+  await sleepUntil(at('10:56'));
+  system.shown.delete(id);
+  system.tapped = id;
+  await setAppState('active');
+  await pass(500);
+  expect(system.sounds).toEqual(['notification']);
+  await tap('Extend');
+  await tap('+15 min, until 11:15');
+  await runUntil(at('11:10'));
+  expect(system.sounds).toEqual(['notification', 'app']);
+});
+
 test('an app still running in the background leaves the sound to the notification', async () => {
   await meetingInUse();
   await setAppState('background');

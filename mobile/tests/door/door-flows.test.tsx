@@ -82,7 +82,9 @@ test('a sheet closes after 30 seconds untouched, and when the room changes under
 
   await tap('Use now');
   addBooking(at('13:25'), at('14:00'));
-  await pass(500);
+  // In two steps, because the sheet goes after the band is drawn and `act` draws only as it ends.
+  await pass(250);
+  await pass(250);
   expect(screen.queryByLabelText('Length')).toBeNull();
 });
 

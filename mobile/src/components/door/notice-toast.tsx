@@ -1,8 +1,8 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
+import { useAfterPaint } from '@/hooks/door/use-after-paint';
 import { useAnnouncement } from '@/hooks/door/use-announcement';
 import { useDoorState } from '@/hooks/door/use-door';
 import { useDoorLayout } from '@/hooks/door/use-door-layout';
@@ -10,7 +10,7 @@ import { DoorText } from './door-text';
 
 /** The door's brief answer to a tap. */
 export function NoticeToast() {
-  const notice = useDeferredValue(useDoorState((state) => state.notice));
+  const notice = useAfterPaint(useDoorState((state) => state.notice));
   const { px, margin } = useDoorLayout();
   useAnnouncement(notice?.text);
   const size = px(24, 17);

@@ -1,5 +1,6 @@
-import { useDeferredValue, useEffect, useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { View } from 'react-native';
+import { useAfterPaint } from '@/hooks/door/use-after-paint';
 import { useDoor, useDoorState } from '@/hooks/door/use-door';
 import { useDoorLayout } from '@/hooks/door/use-door-layout';
 import { situationOf, useRoomSheet } from '@/hooks/door/use-room-sheet';
@@ -18,7 +19,9 @@ export function RoomStatus({ view }: { view: DoorView }) {
   const door = useDoor();
   const { margin, gap, portrait, short, px } = useDoorLayout();
   const ringing = useDoorState((state) => state.ringing);
-  const { sheet, open, close } = useRoomSheet(view);
+  // The band answers a tap first, and the rest of the screen follows.
+  const later = useAfterPaint(view);
+  const { sheet, open, close } = useRoomSheet(view, later);
   const held = !useSettled(`${situationOf(view)} ${ringing?.until}`);
 
   useEffect(() => {
@@ -26,8 +29,6 @@ export function RoomStatus({ view }: { view: DoorView }) {
     return () => door.store.setState({ drawn: false });
   }, [door]);
 
-  // The band answers a tap first, and the rest of the screen follows a frame later.
-  const later = useDeferredValue(view);
   const rest = useMemo(
     () => ({
       header: <RoomHeader view={later} onUnlock={() => open('admin')} />,
@@ -36,6 +37,10 @@ export function RoomStatus({ view }: { view: DoorView }) {
       notes: <StatusNotes view={later} />,
     }),
     [later, open],
+  );
+  const sheetOnTop = useMemo(
+    () => sheet && <RoomSheet name={sheet} view={later} onClose={close} />,
+    [sheet, later, close],
   );
 
   const ending = view.schedule.bookings.find(({ id }) => id === ringing?.bookingId);
@@ -64,7 +69,7 @@ export function RoomStatus({ view }: { view: DoorView }) {
       </View>
       {rest.notes}
       <NoticeToast />
-      {sheet && <RoomSheet name={sheet} view={view} onClose={close} />}
+      {sheetOnTop}
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { useColours } from '@/theme';
 import type { ColourName } from '@/theme/tokens';
 
@@ -11,6 +12,6 @@ interface Props {
 }
 
 /** Always beside words that say the same, so screen readers skip it. */
-export function Icon({ glyph: Shape, size = 20, tone = 'ink' }: Props) {
+export const Icon = memo(function Icon({ glyph: Shape, size = 20, tone = 'ink' }: Props) {
   return <Shape aria-hidden size={size} color={useColours()[tone]} style={{ flexShrink: 0 }} />;
-}
+});

@@ -16,15 +16,18 @@ export const situationOf = ({ band, useNow, extensions }: DoorView): string =>
     extensions.length > 0,
   ].join();
 
-/** The open sheet. It gives way to the alarm, and closes when the room changes under it. */
-export function useRoomSheet(view: DoorView) {
+/**
+ * The open sheet. It gives way to the alarm, and closes when the room changes under it, also by
+ * its own action. Taking it down is slow, so that waits until the change is `painted`.
+ */
+export function useRoomSheet(view: DoorView, painted: DoorView) {
   const door = useDoor();
   const isRinging = useDoorState((state) => state.ringing !== null);
   const [sheet, setSheet] = useState<{ name: SheetName; over: DoorView | null } | null>(null);
 
   // Force sync changes the room on purpose, so Admin unlock stays.
-  const isOutdated =
-    sheet?.over && sheet.name !== 'admin' && situationOf(sheet.over) !== situationOf(view);
+  const over = sheet?.over && sheet.name !== 'admin' && situationOf(sheet.over);
+  const isOutdated = over && [view, painted].every((each) => situationOf(each) !== over);
   if (sheet && (isOutdated || isRinging)) setSheet(null);
 
   return {

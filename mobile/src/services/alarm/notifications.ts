@@ -43,7 +43,17 @@ export const scheduleNotification = (bookingId: string, at: number, notice: Alar
     },
   });
 
+/** Tapping a notification opens the app, and takes the notification off the system's list. */
+const wasTapped = (bookingId: string) =>
+  Notifications.getLastNotificationResponse()?.notification.request.identifier === bookingId;
+
 export async function wasShownBySystem(bookingId: string): Promise<boolean> {
   const shown = await Notifications.getPresentedNotificationsAsync();
-  return shown.some(({ request }) => request.identifier === bookingId);
+  return shown.some(({ request }) => request.identifier === bookingId) || wasTapped(bookingId);
+}
+
+/** One left from a meeting's earlier end would pass for the new one having rung. */
+export async function forgetShown(bookingId: string) {
+  if (wasTapped(bookingId)) Notifications.clearLastNotificationResponse();
+  await Notifications.dismissNotificationAsync(bookingId);
 }

@@ -4,7 +4,12 @@ import { AppState } from 'react-native';
 import { useSoundStatus } from '@/stores/door/sound-status';
 import type { AlarmDevice } from './alarm-device';
 import { CHIMES } from './chimes';
-import { prepareNotifications, scheduleNotification, wasShownBySystem } from './notifications';
+import {
+  forgetShown,
+  prepareNotifications,
+  scheduleNotification,
+  wasShownBySystem,
+} from './notifications';
 import { createTimers } from './timers';
 
 let player: AudioPlayer | undefined;
@@ -44,10 +49,8 @@ export function createAlarm(onDue: () => void): AlarmDevice {
       inTurn(async () => {
         const { granted } = await Notifications.getPermissionsAsync();
         notePermission(granted);
-        if (!granted) return;
-        // One left from this meeting's earlier end would pass for the new one having rung.
-        await Notifications.dismissNotificationAsync(bookingId);
-        await scheduleNotification(bookingId, at, notice);
+        await forgetShown(bookingId);
+        if (granted) await scheduleNotification(bookingId, at, notice);
       });
     },
 

@@ -83,7 +83,9 @@ export function startQueue(context: DoorContext, link: ServerLink, onSetback: ()
 
   const unsubscribe = store.subscribe((state, before) => {
     const grew = state.queue.length > before.queue.length;
-    if (grew || (state.snapshot && !before.snapshot)) loop.wake();
+    // A tap is shown before it is sent. An alarm can ring with no screen to wait for.
+    if (grew && state.queue.at(-1)?.type !== 'alarm_fired') ports.afterPaint(loop.wake);
+    else if (grew || (state.snapshot && !before.snapshot)) loop.wake();
   });
 
   return {

@@ -5,6 +5,7 @@ import { v4 as uuid } from 'uuid';
 import { createAlarm } from '../alarm/scheduler';
 import { deviceSecret } from '../secrets';
 import { http } from '../server';
+import { afterPaint } from './after-paint';
 import { deviceClock } from './device-clock';
 import type { DoorPorts } from './ports';
 
@@ -13,6 +14,7 @@ export const devicePorts: DoorPorts = {
   secret: deviceSecret,
   http,
   clock: deviceClock,
+  afterPaint,
   createAlarm,
   // A browser on a plain-HTTP address has no `randomUUID`.
   newId: () => uuid({ random: getRandomBytes(16) }),

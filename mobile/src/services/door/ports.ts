@@ -29,6 +29,8 @@ export interface DoorPorts {
   secret: SecretSlot;
   http: Pick<Http, 'json'>;
   clock: DeviceClock;
+  /** Holds work back until the screen has answered a tap. */
+  afterPaint(run: () => void): void;
   createAlarm(onDue: () => void): AlarmDevice;
   newId(): string;
   /** Told of a fault that the door has carried on from. */

@@ -11,7 +11,10 @@ const SAVE_EVERY = 10 * SECOND;
 export async function loadPresence({ records, clock, ports }: DoorContext) {
   // `seenAt` is by the tablet's own clock, so a correction from the server is not taken for a gap.
   let state = (await records.presence.read()) ?? { awakeSince: 0, seenAt: 0, confirmed: false };
+  // A clock with no battery stands still while the tablet is off, and so hides the gap.
+  let hasHeardTime = false;
   let savedAt = 0;
+  const isConfirmed = () => hasHeardTime && state.confirmed;
 
   function save() {
     savedAt = ports.clock.now();
@@ -21,7 +24,7 @@ export async function loadPresence({ records, clock, ports }: DoorContext) {
   return {
     awakeSince: () => state.awakeSince,
     /** False until a reply has checked the clock by which `awakeSince` was noted. */
-    isConfirmed: () => state.confirmed,
+    isConfirmed,
 
     note(usable: boolean) {
       const deviceNow = ports.clock.now();
@@ -37,7 +40,10 @@ export async function loadPresence({ records, clock, ports }: DoorContext) {
 
     confirm(clockMoved: number) {
       const moved = state.awakeSince + (state.confirmed ? 0 : clockMoved);
-      const awakeSince = Math.min(moved, clock.now());
+      // A door that showed the wrong time offered no check-in for the right meeting.
+      const wasAstray = !isConfirmed() && Math.abs(clockMoved) >= LONGEST_GAP;
+      const awakeSince = wasAstray ? clock.now() : Math.min(moved, clock.now());
+      hasHeardTime = true;
       if (state.confirmed && awakeSince === state.awakeSince) return;
       state = { ...state, awakeSince, confirmed: true };
       save();

@@ -6,6 +6,8 @@ export const system = {
   permitted: true,
   scheduled: new Map(),
   shown: new Set(),
+  /** The notification that was last tapped. */
+  tapped: undefined,
   channels: new Map(),
   audioMode: {},
   /** Every sound that the tablet made: 'app' or 'notification'. */
@@ -16,6 +18,7 @@ export const system = {
 
 export function resetSystem() {
   Object.assign(system, { permitted: true, sounds: [], chimes: [], handler: undefined });
+  system.tapped = undefined;
   for (const kept of [system.scheduled, system.shown, system.channels]) kept.clear();
 }
 
@@ -47,6 +50,9 @@ export const notifications = {
   cancelScheduledNotificationAsync: async (id) => system.scheduled.delete(id),
   cancelAllScheduledNotificationsAsync: async () => system.scheduled.clear(),
   dismissNotificationAsync: async (id) => system.shown.delete(id),
+  getLastNotificationResponse: () =>
+    system.tapped ? { notification: { request: { identifier: system.tapped } } } : null,
+  clearLastNotificationResponse: () => (system.tapped = undefined),
   getPresentedNotificationsAsync: async () =>
     [...system.shown].map((identifier) => ({ request: { identifier } })),
 };

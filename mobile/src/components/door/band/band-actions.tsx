@@ -49,10 +49,12 @@ export function BandActions({ view, held, onOpen }: BandActionsProps) {
 
   const tooSoon = view.useNow.length === 0 ? REFUSALS.next_meeting_soon : undefined;
   const hindrance = tooSoon ?? (offline ? 'Needs a connection' : undefined);
+  // Buttons that never show together share a key: changing one is quicker than replacing it.
   return (
     <View className="flex-row flex-wrap items-center" style={{ gap: px(16, 8) }}>
       {arriving && (
         <DoorButton
+          key="main"
           {...look}
           label="Check in"
           icon={Check}
@@ -66,6 +68,7 @@ export function BandActions({ view, held, onOpen }: BandActionsProps) {
       )}
       {vacant && (
         <DoorButton
+          key="other"
           {...look}
           label="Use now"
           icon={Plus}
@@ -86,6 +89,7 @@ export function BandActions({ view, held, onOpen }: BandActionsProps) {
       )}
       {view.extensions.length > 0 && (
         <DoorButton
+          key="main"
           {...look}
           label="Extend"
           icon={ClockPlus}
@@ -95,7 +99,13 @@ export function BandActions({ view, held, onOpen }: BandActionsProps) {
         />
       )}
       {state === 'in_use' && (
-        <DoorButton {...look} label="End meeting" icon={LogOut} onPress={() => onOpen('end')} />
+        <DoorButton
+          key="other"
+          {...look}
+          label="End meeting"
+          icon={LogOut}
+          onPress={() => onOpen('end')}
+        />
       )}
     </View>
   );

@@ -30,7 +30,12 @@ export function CheckInSheet({ view: { band, schedule, minute }, onClose }: Room
               fill="awaiting"
               ink="night"
               held={held}
-              onPress={() => door.room()?.taps.checkIn(booking.id).then(onClose)}
+              onPress={() =>
+                door
+                  .room()
+                  ?.taps.checkIn(booking.id)
+                  .then((done) => done || onClose())
+              }
             />
           </View>
         ))

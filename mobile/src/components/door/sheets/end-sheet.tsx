@@ -27,7 +27,12 @@ export function EndSheet({ view, onClose }: RoomSheetProps) {
               label="End meeting"
               fill="busy"
               held={held}
-              onPress={() => door.room()?.taps.endMeeting(meeting.id).then(onClose)}
+              onPress={() =>
+                door
+                  .room()
+                  ?.taps.endMeeting(meeting.id)
+                  .then((done) => done || onClose())
+              }
             />
           </View>
         </>

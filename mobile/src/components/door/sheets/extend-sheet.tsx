@@ -22,7 +22,12 @@ export function ExtendSheet({ view: { band, schedule, extensions }, onClose }: R
             choices={extensions}
             style={schedule.settings}
             held={held}
-            onChoose={({ end }) => door.room()?.taps.extend(meeting.id, end).then(onClose)}
+            onChoose={({ end }) =>
+              door
+                .room()
+                ?.taps.extend(meeting.id, end)
+                .then((done) => done || onClose())
+            }
           />
           {offline && (
             <DoorText size={17} tone="warn" lines={0}>
