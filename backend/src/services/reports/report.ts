@@ -70,12 +70,8 @@ async function addUp(reading: Reading, org: Organisation, filter: RangeFilter & 
     return ledger;
   }
   const before = periodBefore(filter);
-  // Side by side, because PostgreSQL can answer several slices at once.
-  const [previous, ledger, repeats] = await Promise.all([
-    ledgerOf(before, { withHours: false }),
-    ledgerOf(filter, { withHours: true }),
-    placeInZone(reading.time, filter).then((run) => readRepeatNoShows(reading, names, run)),
-  ]);
+  const previous = await ledgerOf(before, { withHours: false });
+  const ledger = await ledgerOf(filter, { withHours: true });
 
   return {
     from,
@@ -89,7 +85,7 @@ async function addUp(reading: Reading, org: Organisation, filter: RangeFilter & 
     }),
     days: ledger.days(),
     busyHours: ledger.busyHours(),
-    ...repeats,
+    ...(await readRepeatNoShows(reading, names, ledger.run)),
   };
 }
 
