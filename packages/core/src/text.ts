@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 export const TITLE_LIMIT = 200;
 export const PRIVATE_TITLE = 'Private';
 export const INSTANT_TITLE = 'Instant meeting';
@@ -15,9 +17,11 @@ const clip = (text: string): string =>
 /** The organiser's display name. Groupware often puts an address there, which is never kept. */
 export const organiserName = (organiser: string): string =>
   clip(tidyLine(organiser))
+    .replace(/[<(（][^\s<(（@]+@[^\s>)）]+[>)）]/g, ' ')
     .split(' ')
-    .filter((word) => !/\S@\S/.test(word))
-    .join(' ');
+    .filter((word) => word !== '' && !/\S@\S/.test(word))
+    .join(' ')
+    .replace(/^"([^"]*)"$/, '$1');
 
 /** The title that may be stored and shown for a calendar entry. */
 export function publicTitle(entry: {
@@ -27,9 +31,11 @@ export function publicTitle(entry: {
 }): string {
   if (entry.private) return PRIVATE_TITLE;
   const title = clip(tidyLine(entry.subject));
-  // Exchange rooms replace the subject with the organiser's name by default.
-  const repeatsOrganiser = [tidyLine(entry.organiser), organiserName(entry.organiser)].some(
-    (name) => name.toLowerCase() === title.toLowerCase(),
-  );
+  // Exchange rooms replace the subject with the organiser's name by default, or with their address.
+  const repeatsOrganiser =
+    z.regexes.email.test(title) ||
+    [tidyLine(entry.organiser), organiserName(entry.organiser)].some(
+      (name) => name.toLowerCase() === title.toLowerCase(),
+    );
   return title === '' || repeatsOrganiser ? UNTITLED : title;
 }
