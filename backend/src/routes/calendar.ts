@@ -5,6 +5,7 @@ import {
   groupwareRoomList,
   previewQuery,
   previewReply,
+  previewRequest,
 } from '@doorplate/core';
 import {
   addGroupwareRooms,
@@ -69,5 +70,15 @@ export const calendarRoutes: Routes = async (app, { context }) => {
       response: { 200: previewReply },
     },
     handler: ({ admin, query }) => previewCalendar(context, admin.orgId, query),
+  });
+
+  app.post('/calendar/preview', {
+    schema: {
+      tags,
+      summary: "Read a calendar's bookings live with a room's own sign-in, storing nothing",
+      body: previewRequest,
+      response: { 200: previewReply },
+    },
+    handler: ({ admin, body }) => previewCalendar(context, admin.orgId, body),
   });
 };

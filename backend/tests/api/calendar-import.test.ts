@@ -231,6 +231,8 @@ describe('the link', () => {
         status: 'confirmed',
       },
     ]);
+    // 31 local days, one of them 25 hours long.
+    expect((await preview(at('01:00', '2027-04-04'))).status).toBe(200);
     expect(await preview(at('00:00', '2027-04-05'))).toMatchObject({
       status: 400,
       body: { field: 'to' },

@@ -2,13 +2,15 @@ import {
   newRoom,
   organiserName,
   publicTitle,
+  SECOND,
   tidyLine,
   type GroupwareRoom,
-  type PreviewQuery,
   type PreviewReply,
+  type PreviewRequest,
   type Room,
 } from '@doorplate/core';
 import type { Context } from '../../context';
+import { waitAtMost } from '../../lib/background';
 import { RequestError } from '../../lib/errors';
 import { loadOrganisation } from '../organisations';
 import { byName, insertRoom, selectRooms } from '../rooms';
@@ -41,6 +43,7 @@ export async function listGroupwareRooms(
 
 /** For groupware that keeps no capacity. */
 const ASSUMED_CAPACITY = 6;
+const FIRST_IMPORT_WAIT = 2 * SECOND;
 
 export async function addGroupwareRooms(context: Context, orgId: string): Promise<Room[]> {
   const listed = await listGroupwareRooms(context, orgId);
@@ -58,25 +61,29 @@ export async function addGroupwareRooms(context: Context, orgId: string): Promis
     });
     added.push(await insertRoom(context, orgId, fields));
   }
-  context.background.start(() => importAllRooms(context, orgId));
+  // Until a room has been read, the list calls its schedule unavailable.
+  await waitAtMost(
+    FIRST_IMPORT_WAIT,
+    context.background.run(() => importAllRooms(context, orgId)),
+  );
   return added;
 }
 
 export async function previewCalendar(
   context: Context,
   orgId: string,
-  { resourceId, from, to }: PreviewQuery,
+  { resourceId, from, to, calendarSignIn }: PreviewRequest,
 ): Promise<PreviewReply> {
   const { timezone } = await loadOrganisation(context.db, orgId);
   const room = await selectRooms(context.db, orgId)
     .where('resourceKey', '=', resourceKeyOf(resourceId))
     .executeTakeFirst();
-  const { entries, unreadable } = await withProvider(context, orgId, async (provider) =>
-    provider.read(await roomCalendar(context, resourceId, room?.sealedSignIn ?? null, timezone), {
-      start: from,
-      end: to,
-    }),
-  );
+  const { entries, unreadable } = await withProvider(context, orgId, async (provider) => {
+    const calendar = calendarSignIn
+      ? { resourceId, signIn: calendarSignIn, zone: timezone }
+      : await roomCalendar(context, resourceId, room?.sealedSignIn ?? null, timezone);
+    return provider.read(calendar, { start: from, end: to });
+  });
   return {
     records: entries
       .toSorted((a, b) => a.start - b.start || a.end - b.end)

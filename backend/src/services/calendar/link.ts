@@ -1,11 +1,15 @@
 import type { CalendarLink } from '@doorplate/core';
+import { z } from 'zod';
 import type { Context } from '../../context';
+import type { Database } from '../../db/tables';
 import { RequestError } from '../../lib/errors';
 import { changeAllRooms, changeRoom } from '../room-transaction';
+import { selectRooms } from '../rooms';
 import { selectLinkedRooms } from './groupware';
 import { forgetCalendar, importAllRooms } from './import';
 import { providerFor } from './providers';
 import { GroupwareError } from './providers/provider';
+import { originOf } from './resource-ids';
 import { writeBackAllRooms } from './write-queue';
 
 /** For a call that an administrator is waiting on. */
@@ -18,24 +22,61 @@ export async function askGroupware<T>(call: () => Promise<T>): Promise<T> {
   }
 }
 
+/** Only these fields of a link ever leave the server. */
+const publicLink = z
+  .object({
+    url: z.string(),
+    username: z.string(),
+    tenantId: z.string(),
+    clientId: z.string(),
+    impersonate: z.string(),
+  })
+  .partial();
+
+export async function describeLink({ db, secrets }: Context, orgId: string) {
+  const stored = await db
+    .selectFrom('calendar_links')
+    .selectAll()
+    .where('orgId', '=', orgId)
+    .executeTakeFirst();
+  if (!stored) return null;
+  // Under another secret key the link cannot be opened, and each room's error says so.
+  const link = publicLink.parse(await secrets.unseal(stored.sealedLink).catch(() => ({})));
+  return { provider: stored.provider, link };
+}
+
+/** A room's calendar can be a path on the linked server. Its password must not follow to another. */
+async function forgetSignInsOfPaths(trx: Database, orgId: string): Promise<void> {
+  const rooms = await selectRooms(trx, orgId).where('sealedSignIn', 'is not', null).execute();
+  for (const { id } of rooms.filter((room) => originOf(room.calendarResourceId) === null)) {
+    const signedOut = { calendarUsername: null, sealedSignIn: null };
+    await trx.updateTable('rooms').set(signedOut).where('id', '=', id).execute();
+  }
+}
+
 export async function linkCalendar(context: Context, orgId: string, link: CalendarLink) {
   await askGroupware(() => providerFor(link, context.calendar.providerOptions).testLink());
   const stored = { provider: link.provider, sealedLink: await context.secrets.seal(link) };
-  await changeAllRooms(context, orgId, (trx) =>
-    trx
+  const formerUrl = (await describeLink(context, orgId))?.link.url;
+  const leavesServer =
+    formerUrl && originOf(formerUrl) !== originOf('url' in link ? link.url : null);
+  await changeAllRooms(context, orgId, async (trx) => {
+    if (leavesServer) await forgetSignInsOfPaths(trx, orgId);
+    await trx
       .insertInto('calendar_links')
       .values({ orgId, ...stored })
       .onConflict((conflict) => conflict.column('orgId').doUpdateSet(stored))
-      .execute(),
-  );
+      .execute();
+  });
   context.background.start(() => syncNow(context, orgId));
 }
 
 export async function unlinkCalendar(context: Context, orgId: string): Promise<void> {
   const rooms = await selectLinkedRooms(context).where('rooms.orgId', '=', orgId).execute();
-  await changeAllRooms(context, orgId, (trx) =>
-    trx.deleteFrom('calendar_links').where('orgId', '=', orgId).execute(),
-  );
+  await changeAllRooms(context, orgId, async (trx) => {
+    await forgetSignInsOfPaths(trx, orgId);
+    await trx.deleteFrom('calendar_links').where('orgId', '=', orgId).execute();
+  });
   for (const { id } of rooms) await changeRoom(context, id, forgetCalendar);
 }
 

@@ -1,19 +1,8 @@
 import type { CalendarStatus, CalendarSync, CalendarWriteKind } from '@doorplate/core';
-import { z } from 'zod';
 import type { Context } from '../../context';
 import { byName, selectRooms } from '../rooms';
+import { describeLink } from './link';
 import { isReadOnly } from './state';
-
-/** Only these fields of a link ever leave the server. */
-const publicLink = z
-  .object({
-    url: z.string(),
-    username: z.string(),
-    tenantId: z.string(),
-    clientId: z.string(),
-    impersonate: z.string(),
-  })
-  .partial();
 
 const WRITE_VERBS: Record<CalendarWriteKind, string> = {
   release: 'Release',
@@ -51,13 +40,8 @@ const syncOf = (lastRunAt: number | null, lastError: string | null): CalendarSyn
 });
 
 export async function calendarStatusOf(context: Context, orgId: string): Promise<CalendarStatus> {
-  const { db, secrets } = context;
-  const link = await db
-    .selectFrom('calendar_links')
-    .selectAll()
-    .where('orgId', '=', orgId)
-    .executeTakeFirst();
-  if (!link) {
+  const linked = await describeLink(context, orgId);
+  if (!linked) {
     return {
       ...syncOf(null, null),
       provider: null,
@@ -74,7 +58,7 @@ export async function calendarStatusOf(context: Context, orgId: string): Promise
       .filter(({ lastError }) => lastError !== null)
       .map(({ roomId, description, lastError }) => [roomId, `${description} failed. ${lastError}`]),
   );
-  const linkedRooms = await selectRooms(db, orgId)
+  const linkedRooms = await selectRooms(context.db, orgId)
     .where('calendarResourceId', 'is not', null)
     .execute();
   const rooms = linkedRooms.sort(byName).map((room) => ({
@@ -89,10 +73,8 @@ export async function calendarStatusOf(context: Context, orgId: string): Promise
     rooms.reduce((latest, room) => Math.max(latest, room.lastRunAt ?? 0), 0) || null;
   return {
     ...syncOf(lastRunAt, failing ? `${failing.name}${others}: ${failing.lastError}` : null),
-    provider: link.provider,
-    // Under another secret key the link cannot be opened, and each room's error says so.
-    link: publicLink.parse(await secrets.unseal(link.sealedLink).catch(() => ({}))),
-    readOnly: isReadOnly(link.provider),
+    ...linked,
+    readOnly: isReadOnly(linked.provider),
     rooms,
     pendingWrites,
   };

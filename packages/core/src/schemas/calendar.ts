@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { DAY } from '../time';
+import { DAY, HOUR } from '../time';
 import { email, id, instant, line, secretText } from './fields';
 
 export const resourceId = line('a calendar resource id', 0, 1000);
@@ -109,17 +109,25 @@ export const groupwareRecord = z.object({
 });
 export type GroupwareRecord = z.output<typeof groupwareRecord>;
 
+// A month of local days is an hour longer when summer time ends in it.
+const LONGEST_PREVIEW = 31 * DAY + HOUR;
+
 export const previewQuery = z
   .object({
     resourceId: resourceId.min(1, 'Enter a calendar resource id'),
     from: instant,
     to: instant,
   })
-  .refine(({ from, to }) => from < to && to - from <= 31 * DAY, {
+  .refine(({ from, to }) => from < to && to - from <= LONGEST_PREVIEW, {
     path: ['to'],
     error: 'Give a time after "from", and at most 31 days after it',
   });
-export type PreviewQuery = z.output<typeof previewQuery>;
+
+/** With a room's own sign-in that is not yet saved. A password has no place in a URL. */
+export const previewRequest = previewQuery.safeExtend({
+  calendarSignIn: calendarSignIn.optional(),
+});
+export type PreviewRequest = z.output<typeof previewRequest>;
 
 export const previewReply = z.object({
   records: z.array(groupwareRecord),
