@@ -1,32 +1,8 @@
 // The organiser, an offline tablet and the room's other tablet all change one meeting.
-import { describe, expect, test } from 'vitest';
-import { bookedBirch, siteWithBirch } from '../support/for-this-test';
+import { expect, test } from 'vitest';
+import { contestedBirch as birch } from '../support/contested-birch';
+import { siteWithBirch } from '../support/for-this-test';
 import { at } from '../support/site';
-
-async function birch() {
-  const site = await bookedBirch();
-  const { clock, tablet, record, bookingId } = site;
-  return {
-    ...site,
-    editAt(time, start, end) {
-      clock.set(at(time));
-      return site.book(start, end, { externalId: record.externalId, status: 'confirmed' });
-    },
-    async sendAt(time, type, { by = tablet, tapped = time, ...fields } = {}) {
-      clock.set(at(time));
-      const { status } = await by.act(type, { bookingId, at: at(tapped), ...fields });
-      await site.settle();
-      return status;
-    },
-    async liveAt(time) {
-      clock.set(at(time));
-      await tablet.poll();
-      await site.sync();
-      const { bookings } = await tablet.poll();
-      return bookings.filter(({ state }) => state === 'scheduled' || state === 'checked_in');
-    },
-  };
-}
 
 test('a meeting lengthened in the calendar as it runs out is never released', async () => {
   const site = await birch();
@@ -36,45 +12,6 @@ test('a meeting lengthened in the calendar as it runs out is never released', as
   expect(await site.sendAt('11:01', 'extend', { tapped: '10:55', end: at('11:30') })).toBe(200);
   expect(await site.liveAt('11:20')).toMatchObject([{ state: 'checked_in', end: at('11:30') }]);
   expect(site.groupware.all()).toMatchObject([{ status: 'confirmed' }]);
-});
-
-describe('a check-in made offline', () => {
-  test('stands when the meeting was then put back a little', async () => {
-    const site = await birch();
-    await site.editAt('10:05', '10:15', '11:15');
-    await site.tablet.poll({ pending: 1 });
-    expect(await site.sendAt('10:08', 'check_in', { tapped: '10:01' })).toBe(200);
-    expect(await site.liveAt('10:30')).toMatchObject([{ state: 'checked_in', start: at('10:15') }]);
-  });
-
-  test('keeps the room when the meeting was then moved away, but not when it had been', async () => {
-    const site = await birch();
-    await site.editAt('10:05', '14:00', '15:00');
-    expect(await site.sendAt('10:08', 'check_in', { tapped: '10:06' })).toBe(422);
-    expect(await site.sendAt('10:08', 'check_in', { tapped: '10:01' })).toBe(200);
-    expect(await site.liveAt('10:30')).toMatchObject([
-      { id: site.bookingId, state: 'checked_in', end: at('11:00') },
-      { state: 'scheduled', start: at('14:00') },
-    ]);
-  });
-
-  test('passes to the meeting that the organiser reinstated after its release', async () => {
-    const site = await birch();
-    await site.liveAt('10:10');
-    await site.editAt('10:12', '10:00', '11:00');
-    await site.sendAt('10:14', 'check_in', { tapped: '10:02' });
-    expect(await site.liveAt('10:40')).toMatchObject([
-      { state: 'checked_in', checkedInAt: at('10:02') },
-    ]);
-    expect(site.groupware.all()).toMatchObject([{ status: 'confirmed' }]);
-  });
-
-  test('stands when the room went out of service afterwards', async () => {
-    const site = await birch();
-    await site.admin.ok.patch(`/rooms/${site.room.id}`, { active: false });
-    expect(await site.sendAt('10:08', 'check_in')).toBe(422);
-    expect(await site.sendAt('10:08', 'check_in', { tapped: '10:01' })).toBe(200);
-  });
 });
 
 test('an extension made offline applies although the entry has since been moved', async () => {
@@ -117,6 +54,43 @@ test('a lost reply starts no grace period, also beside a tablet that is long dea
   await tablet.poll({ since });
   site.clock.set(at('10:15'));
   expect((await tablet.poll({ since })).bookings).toMatchObject([{ checkInDeadline: at('10:25') }]);
+});
+
+test('a meeting that only a dead tablet had gets its grace when the other comes back', async () => {
+  const site = await siteWithBirch();
+  const [dead, back] = [await site.pairTablet(site.room.id), await site.pairTablet(site.room.id)];
+  const { version: since } = await back.poll();
+  await site.book('10:00', '11:00');
+  await dead.poll();
+  site.clock.set(at('10:20'));
+  const { bookings, version } = await back.poll({ since });
+  expect(bookings).toMatchObject([{ state: 'scheduled', checkInDeadline: at('10:30') }]);
+  site.clock.set(at('10:30'));
+  expect((await back.poll({ since: version })).bookings).toMatchObject([
+    { state: 'auto_cancelled' },
+  ]);
+});
+
+test("the organiser's second change of the end wins, also to one that the door once chose", async () => {
+  const site = await birch();
+  await site.sendAt('10:01', 'check_in');
+  await site.sendAt('10:05', 'extend', { end: at('11:15') });
+  await site.editAt('10:10', '10:00', '10:45');
+  await site.editAt('10:15', '10:00', '11:15');
+  expect(await site.liveAt('10:50')).toMatchObject([{ state: 'checked_in', end: at('11:15') }]);
+});
+
+test('a meeting moved while the groupware was out of reach is no no-show, however late we learn', async () => {
+  const site = await birch();
+  site.groupware.intercept(() => ({ status: 503 }));
+  await site.editAt('10:05', '15:00', '16:00');
+  await site.liveAt('10:10');
+  site.groupware.intercept(null);
+  expect(await site.liveAt('11:30')).toMatchObject([{ start: at('15:00') }]);
+  expect(await site.storedBookings()).toMatchObject([
+    { state: 'cancelled' },
+    { state: 'scheduled' },
+  ]);
 });
 
 test('the Rooms tab says when a release waits for a second tablet that went quiet', async () => {

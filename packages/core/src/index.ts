@@ -1,6 +1,7 @@
 export * from './group-by';
 export * from './rules/alarm';
 export * from './rules/band';
+export * from './rules/calendar-entry';
 export * from './rules/calendar-merge';
 export * from './rules/choices';
 export * from './rules/deadline';

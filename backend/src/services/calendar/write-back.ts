@@ -104,7 +104,6 @@ async function send({ context: { db }, write }: WriteAttempt, call: () => Promis
 
 async function release(attempt: WriteAttempt): Promise<void> {
   const { context, write, writer, calendar } = attempt;
-  if (context.clock.now() >= write.end) return;
   const entry = await readAgain(attempt, write);
   if (!entry) return write.mayHaveLanded ? undefined : withdrawNoShow(attempt);
 
@@ -117,6 +116,7 @@ async function release(attempt: WriteAttempt): Promise<void> {
   if (!isSameSlot(booking, entry)) return withdrawNoShow(attempt);
   // It had left the calendar, so the organiser has put it back.
   if (!isOurs && !booking.inCalendar) return;
+  if (context.clock.now() >= write.end) return;
   const reason = RELEASE_REASONS[booking.state === 'cancelled' ? 'givenBack' : 'noShow'];
   await send(attempt, () => writer.release(calendar, entry, { reason, isOurs }));
 }

@@ -1,56 +1,20 @@
 import { groupBy } from '../group-by';
 import type { Booking } from '../schemas/booking';
 import { organiserName, PRIVATE_TITLE, publicTitle } from '../text';
-import { HOUR, lengthInMinutes, overlaps, SECOND, type Interval } from '../time';
+import { HOUR, lengthInMinutes, overlaps, type Interval } from '../time';
+import {
+  hasKnownEnd,
+  isEntryOf,
+  isSameMeeting,
+  isSameSlot,
+  sameSecond,
+  type CalendarEntry,
+  type CalendarRead,
+} from './calendar-entry';
 import { newBooking, placedAt } from './new-booking';
 import { blocksRoom } from './occupancy';
 import { withGraceFrom } from './release';
 import { noChanges, type RoomChanges, type RoomFacts } from './room-changes';
-
-/** One occurrence that blocks a room, as its calendar has it. */
-export interface CalendarEntry extends Interval {
-  /** Stays the same when this one occurrence is moved. */
-  externalId: string;
-  seriesId: string | null;
-  /** The key that the entry was created under, where the groupware gives it back. */
-  holdKey: string | null;
-  subject: string;
-  private: boolean;
-  organiser: string;
-  allDay: boolean;
-  tentative: boolean;
-}
-
-export interface UnreadableEvent {
-  /** Its external or series id. Null if even that is unknown: then no deletion is inferred. */
-  id: string | null;
-  /** For an administrator. It never holds the title. */
-  reason: string;
-}
-
-/** A complete, successful read of one room's calendar. */
-export interface CalendarRead<Entry extends CalendarEntry = CalendarEntry> {
-  entries: Entry[];
-  unreadable: UnreadableEvent[];
-}
-
-// iCalendar has no fractions of a second.
-export const sameSecond = (a: number, b: number) =>
-  Math.floor(a / SECOND) === Math.floor(b / SECOND);
-
-const hasKnownEnd = (booking: Booking, entry: Interval) =>
-  [booking.calendarEnd, ...booking.doorEnds].some((end) => sameSecond(end, entry.end));
-
-/** True unless the organiser has moved the entry or changed its end. */
-export const isSameSlot = (booking: Booking, entry: Interval): boolean =>
-  sameSecond(booking.calendarStart, entry.start) && hasKnownEnd(booking, entry);
-
-export const isEntryOf = (
-  booking: Pick<Booking, 'externalId' | 'holdKey'>,
-  entry: CalendarEntry,
-): boolean =>
-  booking.externalId === entry.externalId ||
-  (booking.holdKey !== null && booking.holdKey === entry.holdKey);
 
 const describedBy = (entry: CalendarEntry) => ({
   title: publicTitle(entry),
@@ -73,7 +37,9 @@ function followEntry(before: Booking, entry: CalendarEntry, room: RoomFacts): Bo
   const startMoved = !sameSecond(before.calendarStart, entry.start);
   if (before.state === 'checked_in') {
     const keepsDoorEnd = hasKnownEnd(before, entry) && entry.start < before.end;
-    return { ...booking, ...placedAt(entry, room), end: keepsDoorEnd ? before.end : entry.end };
+    // Once the organiser has chosen an end, a later one that the door once chose is theirs too.
+    const end = keepsDoorEnd ? { end: before.end } : { doorEnds: [] };
+    return { ...booking, ...placedAt(entry, room), ...end };
   }
   if (startMoved) {
     const former =
@@ -166,18 +132,18 @@ export function mergeCalendarRead(
 
   const added: Booking[] = [];
   for (const entry of unclaimed) {
+    const described = describedBy(entry);
     // Retiming a series can give its occurrences new ids.
     const renamed = vanished.find(
       (each) =>
         !merged.has(each) &&
         (blocksRoom(each) || entry.end <= now) &&
-        sameSecond(each.calendarStart, entry.start) &&
-        each.organiserName === organiserName(entry.organiser),
+        isSameMeeting(each, { ...described, calendarStart: entry.start }),
     );
     if (!renamed) {
       const checkIn = carriedOverCheckIn(byKey.get(entry.externalId) ?? [], entry, now);
       const link = { externalId: entry.externalId, inCalendar: true, ...checkIn };
-      added.push(newBooking(room, entry, { source: 'calendar', ...describedBy(entry), ...link }));
+      added.push(newBooking(room, entry, { source: 'calendar', ...described, ...link }));
     } else if (blocksRoom(renamed)) merged.set(renamed, followEntry(renamed, entry, room));
     else merged.set(renamed, linkedTo(renamed, entry));
   }

@@ -9,6 +9,15 @@ import { isRefusal, refuse, type Refusal } from './refusal';
 // Each action is judged at the time of the tap, by the tablet at once and later by the server.
 // One that has nothing left to do returns the same booking.
 
+const RELEASE_WAITS =
+  'Not released yet: a tablet of this room has not reported in, and may hold a check-in. If this lasts, tell an administrator';
+
+/** The door stops counting a no-show at its deadline, so it must be told why one still blocks. */
+function refuseOverlap({ state, checkInDeadline }: DoorBooking, at: number): Refusal {
+  const isOverdue = state === 'scheduled' && checkInDeadline !== null && checkInDeadline <= at;
+  return isOverdue ? refuse('overlap', RELEASE_WAITS) : refuse('overlap');
+}
+
 function checkIn<B extends DoorBooking>(booking: B, action: DoorAction, graceMin: number) {
   if (booking.checkedInAt !== null) return booking;
   if (booking.state === 'cancelled') return refuse('booking_cancelled');
@@ -33,7 +42,8 @@ function extend<B extends DoorBooking>(booking: B, at: number, end: number, all:
   if (at >= booking.end) return refuse('not_in_use');
   if (end < booking.end) return refuse('would_shorten');
   const added = { start: booking.end, end };
-  if (firstBlocker(all, added)) return refuse('overlap');
+  const blocker = firstBlocker(all, added);
+  if (blocker) return refuseOverlap(blocker, at);
   if (lengthInMinutes(added) > LONGEST_EXTEND_MINUTES) return refuse('extension_too_long');
   return { ...booking, state: 'checked_in', end } satisfies B;
 }
@@ -68,9 +78,8 @@ export function refuseInstantBooking(
   if (now - at > OLDEST_INSTANT_REQUEST) return refuse('too_old');
   if (end <= at) return refuse('bad_length');
   const wanted = { start: at, end };
-  if (bookings.some((each) => isInUse(each, now)) || firstBlocker(bookings, wanted)) {
-    return refuse('overlap');
-  }
+  const blocker = bookings.find((each) => isInUse(each, now)) ?? firstBlocker(bookings, wanted);
+  if (blocker) return refuseOverlap(blocker, now);
   if (lengthInMinutes(wanted) > LONGEST_INSTANT_MINUTES) return refuse('bad_length');
   const gap = { start: at, end: at + SHORTEST_GAP };
   return firstBlocker(bookings, gap) ? refuse('next_meeting_soon') : null;

@@ -1,9 +1,14 @@
 import type { Booking } from '../schemas/booking';
 import type { DoorAction, DoorEvent, InstantBook } from '../schemas/kiosk';
 import { INSTANT_TITLE } from '../text';
-import { MINUTE } from '../time';
 import { judgeAction, refuseInstantBooking } from './door-actions';
-import { checkInBeforeMove, restoreLostBooking, successorOf } from './late-check-in';
+import {
+  bookingMeantBy,
+  checkInBeforeMove,
+  restoreLostBooking,
+  successorOf,
+  waitedOffline,
+} from './late-check-in';
 import { newBooking } from './new-booking';
 import { isRefusal, refuse, type Refusal } from './refusal';
 import { completedIfOver, withGraceFrom } from './release';
@@ -36,12 +41,14 @@ function bookInstantly(event: InstantBook, room: RoomFacts): RoomChanges | Refus
 }
 
 /** The booking as it stood on the door when the tablet acted. */
-function asTabletSawIt(booking: Booking, event: DoorAction, graceMin: number): Booking {
-  if (event.type !== 'check_in') return booking;
-  const cancelledSince = booking.state === 'cancelled' && event.at < booking.updatedAt;
-  if (cancelledSince && booking.checkedInAt === null) return { ...booking, state: 'scheduled' };
+function asTabletSawIt(booking: Booking, event: DoorAction, room: RoomFacts): Booking {
+  if (event.type !== 'check_in' || booking.checkedInAt !== null) return booking;
+  if (booking.state === 'cancelled') {
+    const stillStood = event.at < booking.updatedAt || successorOf(booking, room.bookings);
+    return stillStood ? { ...booking, state: 'scheduled' } : booking;
+  }
   const receiptUnknown = booking.state === 'scheduled' && booking.receivedAt === null;
-  return receiptUnknown ? withGraceFrom(booking, event.at, graceMin) : booking;
+  return receiptUnknown ? withGraceFrom(booking, event.at, room.graceMin) : booking;
 }
 
 function actOnBooking(event: DoorAction, room: RoomFacts): RoomChanges | Refusal {
@@ -49,8 +56,8 @@ function actOnBooking(event: DoorAction, room: RoomFacts): RoomChanges | Refusal
   if (!named) return refuse('booking_unknown');
   const forFormerTime = checkInBeforeMove(event, named, room);
   if (forFormerTime) return forFormerTime;
-  const stored = (event.type === 'extend' && successorOf(named, room.bookings)) || named;
-  const before = asTabletSawIt(stored, event, room.graceMin);
+  const stored = bookingMeantBy(event, named, room.bookings);
+  const before = asTabletSawIt(stored, event, room);
   const after = judgeAction(event, before, room.bookings, room.graceMin);
   if (isRefusal(after)) return after;
 
@@ -84,6 +91,6 @@ export function decideDoorEvent(sent: DoorEvent, room: RoomFacts): RoomChanges |
   const event = { ...sent, at: Math.min(sent.at, room.now) };
   // People may still leave a room that went out of service, and a queued tap came before it did.
   const takesRoom = event.type !== 'check_out' && event.type !== 'alarm_fired';
-  if (takesRoom && !room.active && room.now - event.at <= MINUTE) return refuse('room_inactive');
+  if (takesRoom && !room.active && !waitedOffline(event, room.now)) return refuse('room_inactive');
   return event.type === 'instant_book' ? bookInstantly(event, room) : actOnBooking(event, room);
 }

@@ -1,6 +1,7 @@
 import type { Booking } from '../schemas/booking';
 import type { DoorAction } from '../schemas/kiosk';
-import { overlaps } from '../time';
+import { MINUTE, overlaps } from '../time';
+import { isSameMeeting } from './calendar-entry';
 import { deadlineFrom, isCheckInOpen } from './deadline';
 import { placedAt } from './new-booking';
 import { blocksRoom, firstBlocker } from './occupancy';
@@ -10,13 +11,31 @@ import { logEntry, type RoomChanges, type RoomFacts } from './room-changes';
 // A check-in from an offline tablet can arrive after its booking has changed. The people are in
 // the room all the same.
 
-/** The live booking that the same calendar entry became, after this one was history. */
+/** A tap this old was made offline, by what the door knew then. */
+export const waitedOffline = ({ at }: { at: number }, now: number): boolean => now - at > MINUTE;
+
+/** The same calendar entry again, or a deleted meeting that its organiser has booked anew. */
+const continues = (past: Booking, other: Booking): boolean =>
+  overlaps(past, other) &&
+  ((past.externalId !== null && other.externalId === past.externalId) ||
+    (past.state === 'cancelled' && isSameMeeting(past, other)));
+
+/** The live booking that the meeting became, after this one was history. */
 export const successorOf = (past: Booking, all: readonly Booking[]): Booking | undefined =>
-  blocksRoom(past) || past.externalId === null
-    ? undefined
-    : all.find(
-        (each) => blocksRoom(each) && each.externalId === past.externalId && overlaps(each, past),
-      );
+  blocksRoom(past) ? undefined : all.find((each) => blocksRoom(each) && continues(past, each));
+
+/** The booking that an action is about, which the tablet may know only by a former one's id. */
+export function bookingMeantBy(action: DoorAction, named: Booking, all: readonly Booking[]) {
+  if (action.type === 'check_in' || blocksRoom(named)) return named;
+  if (named.checkedInAt !== null)
+    return (action.type === 'extend' && successorOf(named, all)) || named;
+  // Its check-in was passed on. A group that came after this tap is not ours to end.
+  const heir = all.find(
+    (each) =>
+      (each.checkedInAt ?? Infinity) <= action.at && action.at < each.end && continues(named, each),
+  );
+  return heir ?? named;
+}
 
 /** A check-in that was made in time, and arrived after the booking had lost the room. */
 export function restoreLostBooking(
@@ -27,15 +46,15 @@ export function restoreLostBooking(
 ): RoomChanges {
   const { now } = room;
   const wasReleased = lost.state === 'auto_cancelled';
-  const log = [logEntry(event, lost)];
+  const reinstated = successorOf(lost, room.bookings);
+  const log = reinstated?.state === 'checked_in' ? [] : [logEntry(event, reinstated ?? lost)];
   const noted = { at: now, bookingId: lost.id };
   if (wasReleased)
     log.push({ ...noted, type: 'release_undone', detail: { reason: 'late_check_in' } });
 
-  const reinstated = successorOf(lost, room.bookings);
   if (reinstated) {
     const checkedInAt = reinstated.checkedInAt ?? event.at;
-    const inUse: Booking = { ...reinstated, state: 'checked_in', checkedInAt };
+    const inUse = completedIfOver({ ...reinstated, state: 'checked_in', checkedInAt }, now);
     return { bookings: [{ ...lost, state: 'cancelled' }, inUse], log, writes: [] };
   }
 
@@ -72,22 +91,27 @@ export function checkInBeforeMove(
   room: RoomFacts,
 ): RoomChanges | null {
   const { formerStart: start, formerEnd: end, receivedAt } = moved;
-  if (event.type !== 'check_in' || moved.state !== 'scheduled' || start === null || end === null)
-    return null;
+  const wasReleased = moved.state === 'auto_cancelled';
+  const awaitsCheckIn = moved.state === 'scheduled' || wasReleased;
+  if (event.type !== 'check_in' || !awaitsCheckIn || start === null || end === null) return null;
   const slot = { start, end, allDay: moved.allDay };
   const checkInDeadline = deadlineFrom(
     { ...slot, checkInDeadline: null },
     event.awakeSince ?? 0,
     room.graceMin,
   );
-  const knewOfMove = receivedAt !== null && receivedAt <= event.at;
+  // The receipt may be that of the room's other tablet.
+  const knewOfMove =
+    receivedAt !== null && receivedAt <= event.at && !waitedOffline(event, room.now);
   if (knewOfMove || !isCheckInOpen({ ...moved, ...slot, checkInDeadline }, event.at)) return null;
 
   const log = [logEntry(event, moved)];
   const checkedIn: Booking = { ...moved, state: 'checked_in', checkedInAt: event.at };
-  if (overlaps(slot, moved))
+  if (overlaps(slot, moved)) {
+    if (wasReleased) return restoreLostBooking(event, moved, checkedIn, room);
     return { bookings: [completedIfOver(checkedIn, room.now)], log, writes: [] };
-  if (moved.updatedAt <= event.at) return null;
+  }
+  if (wasReleased || moved.updatedAt <= event.at) return null;
   // As when a meeting in use is moved away: its people stay, and the new time is a booking of its own.
   const stayed = { ...checkedIn, ...placedAt(slot, room), externalId: null, inCalendar: false };
   const atNewTime = { ...moved, id: room.newId(), formerStart: null, formerEnd: null };

@@ -18,7 +18,12 @@ export type RefusalCode = keyof typeof REFUSALS;
 
 export interface Refusal {
   refused: RefusalCode;
+  /** For the person at the door. */
+  message: string;
 }
 
-export const refuse = (code: RefusalCode): Refusal => ({ refused: code });
+export const refuse = (code: RefusalCode, message: string = REFUSALS[code]): Refusal => ({
+  refused: code,
+  message,
+});
 export const isRefusal = (verdict: object): verdict is Refusal => 'refused' in verdict;

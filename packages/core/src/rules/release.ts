@@ -29,12 +29,19 @@ export function withGraceFrom(booking: Booking, from: number, graceMin: number):
   return unmoved ? booking : { ...booking, graceFrom, checkInDeadline };
 }
 
-function isFirstReceipt(booking: Booking, delivery: Delivery, tablets: readonly TabletPresence[]) {
+function isFirstReceipt(
+  booking: Booking,
+  delivery: Delivery,
+  tablets: readonly TabletPresence[],
+  now: number,
+) {
   const { start, receivedAt, receivedInVersion } = booking;
   if (start >= delivery.horizon) return false;
   if (receivedAt === null || receivedInVersion === null) return true;
-  // The only tablet that can have had it shows that the reply which carried it never arrived.
-  const heardSince = tablets.filter(({ lastSeenAt }) => lastSeenAt >= receivedAt);
+  // The only tablet that can have offered check-in shows that it never had the booking: the reply
+  // was lost, or went to another tablet, which died before check-in opened.
+  const since = now < start ? receivedAt : Math.max(receivedAt, checkInOpensAt(booking));
+  const heardSince = tablets.filter(({ lastSeenAt }) => lastSeenAt >= since);
   return heardSince.length === 1 && (delivery.replaces ?? Infinity) < receivedInVersion;
 }
 
@@ -53,7 +60,7 @@ function reviewScheduled(
   delivery?: Delivery,
 ): Booking {
   let reviewed = booking;
-  if (delivery && now < booking.end && isFirstReceipt(booking, delivery, tablets)) {
+  if (delivery && now < booking.end && isFirstReceipt(booking, delivery, tablets, now)) {
     // Nobody relies on a deadline that no door has shown, so it follows today's grace setting.
     const checkInDeadline = booking.receivedAt === null ? null : booking.checkInDeadline;
     reviewed = {

@@ -52,7 +52,7 @@ export type Snapshot = z.output<typeof snapshot>;
 
 export const pollReply = z.union([snapshot, heartbeat.strict()]);
 
-const event = z.object({ id, at: instant, awakeSince: instant.optional() });
+const event = z.object({ id, at: instant, awakeSince: instant.nullish() });
 const bookingEvent = event.extend({ bookingId: id });
 
 const checkIn = bookingEvent.extend({ type: z.literal('check_in') });
@@ -62,7 +62,7 @@ const alarmFired = bookingEvent.extend({ type: z.literal('alarm_fired'), end: in
 const instantBook = event.extend({
   type: z.literal('instant_book'),
   end: instant,
-  title: line('a title', 0, TITLE_LIMIT).optional(),
+  title: line('a title', 0, TITLE_LIMIT).nullish(),
 });
 
 /** What a tablet may queue while offline. Use now always waits for the server. */
