@@ -75,5 +75,7 @@ export function readSettings(...sources: NodeJS.Dict<string>[]) {
 export function loadSettings(): Settings {
   // The decoder drops the byte order mark that Windows editors add.
   const file = existsSync('.env') ? new TextDecoder().decode(readFileSync('.env')) : '';
-  return readSettings(parseEnv(file) as NodeJS.Dict<string>, process.env);
+  // Given the whole file, Node 20 loses the setting after a line of spaces or one with no "=".
+  const lines = file.split(/[\r\n]+/).map((line) => parseEnv(line.trim()) as NodeJS.Dict<string>);
+  return readSettings(...lines, process.env);
 }

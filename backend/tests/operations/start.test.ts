@@ -95,6 +95,16 @@ test('.env is read as Windows saves it, and the environment comes first', async 
   expect(readdirSync(path.join(cwd, 'my data'))).toContain('secret.key');
 });
 
+test.each(['  \n', '  # A note\n', '[server]\n', '# A note\r'])(
+  'the setting after %j in .env still counts',
+  async (line) => {
+    const cwd = temporaryFolder();
+    writeFileSync(path.join(cwd, '.env'), `TRUST_PROXY=false\n${line}DATA_DIR=chosen\n`);
+    await serverProcess({}, { cwd });
+    expect(readdirSync(path.join(cwd, 'chosen'))).toContain('secret.key');
+  },
+);
+
 test('the printed link sets it up, and its files are private to their owner', async () => {
   const settings = { ...(await freshSettings()), SETUP_TOKEN: undefined };
   mkdirSync(settings.DATA_DIR, { mode: 0o755 });
