@@ -38,7 +38,7 @@ test('reports one malformed record, ignores other rooms and imports the rest', a
   ]);
   expect(entries).toMatchObject([{ externalId: 'ev-81', holdKey: 'ev-81' }]);
   expect(unreadable.map(({ id }) => id)).toEqual(['ev-82', 'ev-84', null]);
-  expect(unreadable[0].reason).toContain('"start"');
+  expect(unreadable[0].reason).toMatch(/"ev-82".*"start" has no Z or offset/);
 });
 
 test.each([

@@ -10,18 +10,25 @@ export const tidyLine = (text: string): string => text.replace(/[\p{Cc}\s]+/gu, 
 
 // Cuts between characters, never inside an emoji's surrogate pair.
 const clip = (text: string): string =>
-  Array.from(text.slice(0, 2 * TITLE_LIMIT))
-    .slice(0, TITLE_LIMIT)
-    .join('');
+  text.length <= TITLE_LIMIT
+    ? text
+    : Array.from(text.slice(0, 2 * TITLE_LIMIT))
+        .slice(0, TITLE_LIMIT)
+        .join('');
 
-/** The organiser's display name. Groupware often puts an address there, which is never kept. */
-export const organiserName = (organiser: string): string =>
-  clip(tidyLine(organiser))
+const withoutAddresses = (name: string): string =>
+  name
     .replace(/[<(（][^\s<(（@]+@[^\s>)）]+[>)）]/g, ' ')
     .split(' ')
     .filter((word) => word !== '' && !/\S@\S/.test(word))
     .join(' ')
     .replace(/^"([^"]*)"$/, '$1');
+
+/** The organiser's display name. Groupware often puts an address there, which is never kept. */
+export function organiserName(organiser: string): string {
+  const name = clip(tidyLine(organiser));
+  return name.includes('@') ? withoutAddresses(name) : name;
+}
 
 /** The title that may be stored and shown for a calendar entry. */
 export function publicTitle(entry: {
@@ -32,10 +39,8 @@ export function publicTitle(entry: {
   if (entry.private) return PRIVATE_TITLE;
   const title = clip(tidyLine(entry.subject));
   // Exchange rooms replace the subject with the organiser's name by default, or with their address.
-  const repeatsOrganiser =
-    z.regexes.email.test(title) ||
-    [tidyLine(entry.organiser), organiserName(entry.organiser)].some(
-      (name) => name.toLowerCase() === title.toLowerCase(),
-    );
-  return title === '' || repeatsOrganiser ? UNTITLED : title;
+  const isOrganiser = title.includes('@')
+    ? z.regexes.email.test(title) || title.toLowerCase() === tidyLine(entry.organiser).toLowerCase()
+    : title.toLowerCase() === organiserName(entry.organiser).toLowerCase();
+  return title === '' || isOrganiser ? UNTITLED : title;
 }

@@ -23,16 +23,25 @@ const describedBy = (entry: CalendarEntry) => ({
   seriesId: entry.seriesId,
 });
 
+/** The same booking if it has these values already, as nearly every one has at each import. */
+function updated(booking: Booking, fields: Partial<Booking>): Booking {
+  const differs = (Object.keys(fields) as (keyof Booking)[]).some(
+    (key) => fields[key] !== booking[key],
+  );
+  return differs ? { ...booking, ...fields } : booking;
+}
+
 function linkedTo(booking: Booking, entry: CalendarEntry): Booking {
-  const linked = { ...booking, externalId: entry.externalId, inCalendar: true };
+  const link = { externalId: entry.externalId, inCalendar: true, calendarEnd: entry.end };
+  const linked = updated(booking, link);
   // Our own holds carry no organiser, and history keeps its words unless they turn private.
-  if (blocksRoom(booking) && booking.holdKey === null) return { ...linked, ...describedBy(entry) };
-  return entry.private ? { ...linked, title: PRIVATE_TITLE, isPrivate: true } : linked;
+  if (blocksRoom(booking) && booking.holdKey === null) return updated(linked, describedBy(entry));
+  return entry.private ? updated(linked, { title: PRIVATE_TITLE, isPrivate: true }) : linked;
 }
 
 /** The live booking after the organiser's edits, which win over the door's. */
 function followEntry(before: Booking, entry: CalendarEntry, room: RoomFacts): Booking {
-  const booking = { ...linkedTo(before, entry), calendarEnd: entry.end };
+  const booking = linkedTo(before, entry);
   if (isSameSlot(before, entry)) return booking;
   const startMoved = !sameSecond(before.calendarStart, entry.start);
   if (before.state === 'checked_in') {
@@ -78,9 +87,6 @@ function carriedOverCheckIn(own: readonly Booking[], entry: CalendarEntry, now: 
   return ranOut && ({ state: 'checked_in', checkedInAt: ranOut.end } as const);
 }
 
-const isUnchanged = (before: Booking, after: Booking) =>
-  (Object.keys(after) as (keyof Booking)[]).every((field) => before[field] === after[field]);
-
 /**
  * Brings a room's bookings in line with a read of its calendar. `room.bookings` must hold every
  * booking that overlaps the window, whatever its state.
@@ -92,14 +98,15 @@ export function mergeCalendarRead(
 ): RoomChanges {
   const { now } = room;
   const byKey = groupBy(room.bookings, (each) => [each.externalId, each.holdKey]);
+  const withKey = (key: string | null) => (key === null ? [] : (byKey.get(key) ?? []));
   const byReleasedId = groupBy(room.bookings, (each) => [each.releasedExternalId]);
   const entries = [...new Map(read.entries.map((entry) => [entry.externalId, entry])).values()];
   const merged = new Map<Booking, Booking>();
   const unclaimed: CalendarEntry[] = [];
 
   for (const entry of entries) {
-    const own = [entry.externalId, entry.holdKey]
-      .flatMap((key) => (key === null ? [] : (byKey.get(key) ?? [])))
+    const own = withKey(entry.externalId)
+      .concat(withKey(entry.holdKey))
       .filter((booking) => isEntryOf(booking, entry));
     const live = own.find(blocksRoom);
     const past = own.find((each) => !blocksRoom(each) && isLeftOverFrom(each, entry, now));
@@ -116,7 +123,7 @@ export function mergeCalendarRead(
       merged.set(live, { ...live, externalId: null, holdKey: null, inCalendar: false });
       unclaimed.push(entry);
     } else if (live) merged.set(live, followEntry(live, entry, room));
-    else if (past) merged.set(past, { ...linkedTo(past, entry), calendarEnd: entry.end });
+    else if (past) merged.set(past, linkedTo(past, entry));
     else if (!isReplacedByHold) unclaimed.push(entry);
   }
 
@@ -141,7 +148,7 @@ export function mergeCalendarRead(
         isSameMeeting(each, { ...described, calendarStart: entry.start }),
     );
     if (!renamed) {
-      const checkIn = carriedOverCheckIn(byKey.get(entry.externalId) ?? [], entry, now);
+      const checkIn = carriedOverCheckIn(withKey(entry.externalId), entry, now);
       const link = { externalId: entry.externalId, inCalendar: true, ...checkIn };
       added.push(newBooking(room, entry, { source: 'calendar', ...described, ...link }));
     } else if (blocksRoom(renamed)) merged.set(renamed, followEntry(renamed, entry, room));
@@ -153,6 +160,8 @@ export function mergeCalendarRead(
     merged.set(booking, { ...booking, state, inCalendar: false });
   }
 
-  const changed = [...merged].filter((pair) => !isUnchanged(...pair)).map(([, after]) => after);
+  const changed = [...merged]
+    .filter(([before, after]) => before !== after)
+    .map(([, after]) => after);
   return { ...noChanges(), bookings: [...changed, ...added] };
 }

@@ -78,7 +78,10 @@ function entriesOf(
     const details = described.get(event);
     if (!details || start === end) return [];
     return {
-      ...details,
+      subject: details.subject,
+      private: details.private,
+      organiser: details.organiser,
+      tentative: details.tentative,
       start,
       end,
       externalId: externalIdOf(meeting, key),

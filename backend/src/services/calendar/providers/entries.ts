@@ -3,7 +3,10 @@ import { z } from 'zod';
 import { storableId } from './ids';
 
 /** Text that groupware may leave out or send as null. */
-export const optionalText = z.string().catch('');
+export const optionalText = z
+  .unknown()
+  .optional()
+  .transform((text) => (typeof text === 'string' ? text : ''));
 
 /** One event is at fault, and the rest of the calendar is not. The message holds no title. */
 export class UnreadableError extends Error {}
@@ -11,10 +14,11 @@ export class UnreadableError extends Error {}
 export function parseItem<T>(shape: z.ZodType<T>, item: unknown): T {
   const parsed = shape.safeParse(item);
   if (parsed.success) return parsed.data;
-  const field = parsed.error.issues[0]?.path[0];
-  throw new UnreadableError(
-    field === undefined ? 'it is not an object' : `its "${String(field)}" is missing or not valid`,
-  );
+  const [issue] = parsed.error.issues;
+  if (issue?.path[0] === undefined) throw new UnreadableError('it is not an object');
+  // Only our own messages are known to quote nothing.
+  const fault = issue.code === 'custom' ? issue.message : 'is missing or not valid';
+  throw new UnreadableError(`its "${String(issue.path[0])}" ${fault}`);
 }
 
 const blocksWithin = (slot: Interval, window: Interval): boolean =>
@@ -41,9 +45,10 @@ export function readItems<Entry extends CalendarEntry>(
     } catch (error) {
       if (!(error instanceof UnreadableError)) throw error;
       const id = String(Object(item)[idField] ?? '');
+      const name = /^[\w.:/-]{1,64}$/.test(id) ? `The booking "${id}"` : 'A booking';
       read.unreadable.push({
         id: id === '' ? null : storableId(id),
-        reason: `A booking could not be read: ${error.message}.`,
+        reason: `${name} could not be read: ${error.message}.`,
       });
     }
   }

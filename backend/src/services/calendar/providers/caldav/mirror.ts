@@ -99,7 +99,7 @@ export class CollectionMirror {
     for (const { url, etag, file, read } of objects.values()) {
       if (!file) continue;
       for (const entry of read.entries)
-        entries.push({ ...entry, source: { url: url.href, etag, file, room } });
+        entries.push({ source: { url: url.href, etag, file, room }, ...entry });
     }
     checkEntryCount(entries.length);
     return { entries, unreadable: [...objects.values()].flatMap(({ read }) => read.unreadable) };

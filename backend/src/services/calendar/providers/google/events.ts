@@ -11,7 +11,10 @@ export interface GoogleEntry extends CloudEntry {
   isLocked: boolean;
 }
 
-const flag = z.boolean().catch(false);
+const flag = z
+  .unknown()
+  .optional()
+  .transform((value) => value === true);
 const person = z.object({
   email: optionalText,
   displayName: optionalText,

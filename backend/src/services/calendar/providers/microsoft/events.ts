@@ -43,7 +43,7 @@ const graphEvent = z.object({
 export const EVENT_FIELDS = Object.keys({ ...availability.shape, ...graphEvent.shape }).join();
 
 const inUtc = graphTime
-  .refine(({ timeZone }) => timeZone === 'UTC')
+  .refine(({ timeZone }) => timeZone === 'UTC', 'is not in UTC')
   .transform(({ dateTime }) => dateTime.replace(/Z?$/, 'Z'))
   .pipe(instant);
 // All-day events run from midnight to midnight in whatever zone they are asked for.
@@ -69,8 +69,10 @@ export function toGraphEntry(item: unknown, { resourceId, zone }: RoomCalendar):
   const hasGuests = event.attendees?.some(
     ({ address }) => !ownAddresses.includes(address.toLowerCase()),
   );
+  const { start, end } = slotOf(item, allDay, zone);
   return {
-    ...slotOf(item, allDay, zone),
+    start,
+    end,
     externalId: storableId(event.id),
     seriesId: event.seriesMasterId ? storableId(event.seriesMasterId) : null,
     holdKey: event.transactionId && !event.seriesMasterId ? storableId(event.transactionId) : null,
