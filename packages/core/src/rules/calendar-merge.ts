@@ -140,13 +140,18 @@ export function mergeCalendarRead(
   const added: Booking[] = [];
   for (const entry of unclaimed) {
     const described = describedBy(entry);
-    // Retiming a series can give its occurrences new ids.
-    const renamed = vanished.find(
-      (each) =>
-        !merged.has(each) &&
-        (blocksRoom(each) || entry.end <= now) &&
-        isSameMeeting(each, { ...described, calendarStart: entry.start }),
+    // Retiming or splitting a series gives its occurrences new ids.
+    const candidates = vanished.filter(
+      (each) => !merged.has(each) && (blocksRoom(each) || entry.end <= now),
     );
+    const renamed =
+      candidates.find((each) =>
+        isSameMeeting(each, { ...described, calendarStart: entry.start }),
+      ) ??
+      candidates.find(
+        (each) =>
+          each.seriesId !== null && each.seriesId === entry.seriesId && overlaps(each, entry),
+      );
     if (!renamed) {
       const checkIn = carriedOverCheckIn(withKey(entry.externalId), entry, now);
       const link = { externalId: entry.externalId, inCalendar: true, ...checkIn };
