@@ -1,4 +1,4 @@
-import { PostgresCluster, soleProcess, type Cluster } from './db/cluster';
+import { EVERY_ROOM, PostgresCluster, soleProcess, type Cluster } from './db/cluster';
 import { openDatabase, type DatabaseLocation } from './db/connection';
 import { migrate } from './db/migrate';
 import type { Database } from './db/tables';
@@ -8,9 +8,10 @@ import { Secrets } from './lib/secrets';
 import { CalendarState } from './services/calendar/state';
 import type { ProviderOptions } from './services/calendar/providers';
 import { writeBack } from './services/calendar/write-queue';
-import type { DoorViewCache } from './services/kiosk/door-view';
+import { DoorViews } from './services/kiosk/door-views';
 import { PresenceLog } from './services/kiosk/presence';
 import { RoomWatchers } from './services/kiosk/room-watchers';
+import { tabletLookups } from './services/kiosk/tablets';
 
 /** Everything that services share. Each takes it as its first argument. */
 export interface Context {
@@ -23,7 +24,8 @@ export interface Context {
   logError: (error: unknown) => void;
   watchers: RoomWatchers;
   presence: PresenceLog;
-  doorViews: DoorViewCache;
+  tabletLookups: ReturnType<typeof tabletLookups>;
+  doorViews: DoorViews;
   calendar: CalendarState;
   onWritesQueued: (roomId: string) => void;
 }
@@ -43,6 +45,12 @@ export async function openContext(options: ContextOptions): Promise<Context> {
   const secrets = new Secrets(options.secretKey);
   const background = new Background(logError);
   const watchers = new RoomWatchers();
+  const doorViews = new DoorViews(db, clock);
+  const onChangeElsewhere = (roomId: string) => {
+    // That is also said on reconnecting, perhaps to a replica whose revisions are behind.
+    if (roomId === EVERY_ROOM) doorViews.forgetAll();
+    watchers.wake(roomId);
+  };
   const context: Context = {
     db,
     clock,
@@ -50,13 +58,14 @@ export async function openContext(options: ContextOptions): Promise<Context> {
     setupToken: options.setupToken ?? secrets.setupToken,
     cluster:
       database.engine === 'postgres'
-        ? new PostgresCluster(database.url, secrets.keyId, (roomId) => watchers.wake(roomId))
+        ? new PostgresCluster(database.url, secrets.keyId, onChangeElsewhere)
         : soleProcess,
     background,
     logError,
     watchers,
-    presence: new PresenceLog(),
-    doorViews: new Map(),
+    presence: new PresenceLog(db),
+    tabletLookups: tabletLookups(db),
+    doorViews,
     calendar: new CalendarState({ cloud, signal: background.signal }),
     onWritesQueued: (roomId) => background.start(() => writeBack(context, roomId)),
   };
@@ -72,7 +81,7 @@ export async function openContext(options: ContextOptions): Promise<Context> {
 
 export async function closeContext(context: Context): Promise<void> {
   await context.background.stop();
-  await context.presence.flush(context.db).catch(context.logError);
+  await context.presence.flush().catch(context.logError);
   await context.cluster.close();
   await context.db.destroy();
 }

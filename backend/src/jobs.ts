@@ -32,7 +32,7 @@ export const JOBS = {
   savePresence: {
     cron: '*/5 * * * * *',
     overlaps: false,
-    run: ({ presence, db }) => presence.flush(db),
+    run: ({ presence }) => presence.flush(),
   },
   everyMinute: { cron: '0 * * * * *', overlaps: false, run: inOneProcess(everyMinute) },
   importCalendars: {

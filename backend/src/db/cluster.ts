@@ -1,13 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import pLimit from 'p-limit';
 import type { Client } from 'pg';
+import { Batcher } from '../lib/batcher';
 import { connectToPostgres } from './connection';
 import { markServing, refuseOtherKeys } from './locks';
+import { batchesOf } from './rows';
 
 export const EVERY_ROOM = '*';
 
 /** What processes that share a database need from each other. */
 export interface Cluster {
+  readonly mayHaveOthers: boolean;
   /** Throws if this process must not serve beside the others. */
   join(): Promise<void>;
   /** Tells the others that a room, or `EVERY_ROOM`, has changed. */
@@ -20,6 +23,7 @@ export interface Cluster {
 
 /** SQLite is served by one process. */
 export const soleProcess: Cluster = {
+  mayHaveOthers: false,
   join: async () => {},
   announce: async () => {},
   tryLock: async () => true,
@@ -28,11 +32,15 @@ export const soleProcess: Cluster = {
 };
 
 const CHANNEL = 'doorplate_rooms';
+// A notification holds 8,000 bytes.
+const ROOMS_IN_A_NOTIFICATION = 200;
 
 /** One connection of its own, which listens and holds advisory locks. The next call reopens it. */
 export class PostgresCluster implements Cluster {
+  readonly mayHaveOthers = true;
   readonly #self = randomUUID();
   readonly #inTurn = pLimit(1);
+  readonly #announcements = new Batcher((roomIds: string[]) => this.#notify(roomIds));
   #session?: { client: Client; held: Set<string> };
 
   constructor(
@@ -45,8 +53,8 @@ export class PostgresCluster implements Cluster {
     const client = await connectToPostgres(this.url);
     client.on('error', () => void this.#drop(client));
     client.on('notification', ({ payload = '' }) => {
-      const [sender, roomId] = payload.split(' ');
-      if (sender !== this.#self && roomId) this.onChange(roomId);
+      const [sender, ...roomIds] = payload.split(' ');
+      if (sender !== this.#self) for (const roomId of roomIds) this.onChange(roomId);
     });
     try {
       await markServing(client, this.keyId);
@@ -80,9 +88,15 @@ export class PostgresCluster implements Cluster {
     return this.#use((client) => refuseOtherKeys(client, this.keyId));
   }
 
-  async announce(roomId: string): Promise<void> {
-    const payload = `${this.#self} ${roomId}`;
-    await this.#use((client) => client.query('select pg_notify($1, $2)', [CHANNEL, payload]));
+  async #notify(roomIds: string[]): Promise<void> {
+    for (const batch of batchesOf(roomIds, ROOMS_IN_A_NOTIFICATION)) {
+      const payload = [this.#self, ...batch].join(' ');
+      await this.#use((client) => client.query('select pg_notify($1, $2)', [CHANNEL, payload]));
+    }
+  }
+
+  announce(roomId: string): Promise<void> {
+    return this.#announcements.add(roomId);
   }
 
   tryLock(name: string): Promise<boolean> {

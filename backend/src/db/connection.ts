@@ -5,6 +5,7 @@ import type { ClientBase } from 'pg';
 import { StartError } from '../lib/errors';
 import { codeOf, reasonOf } from '../lib/log';
 import { fingerprint } from '../lib/secrets';
+import { KEEP_PREPARED } from './prepared';
 import { sqliteDialect } from './sqlite-dialect';
 import type { Database } from './tables';
 
@@ -60,13 +61,18 @@ export async function connectToPostgres(url: string) {
   }
 }
 
-/** Ends a query that is run so often that PostgreSQL should plan it once for each connection. */
-export const KEEP_PREPARED = '/* keep prepared */';
+const statementNames = new Map<string, string>();
+
+function statementName(text: string): string | undefined {
+  if (!text.endsWith(KEEP_PREPARED)) return undefined;
+  if (!statementNames.has(text)) statementNames.set(text, fingerprint(text));
+  return statementNames.get(text);
+}
 
 function prepareMarkedQueries(client: ClientBase): ClientBase {
   const send = client.query.bind(client);
   const query = (text: string, values?: unknown[]) =>
-    send({ text, values, name: text.endsWith(KEEP_PREPARED) ? fingerprint(text) : undefined });
+    send({ text, values, name: statementName(text) });
   return Object.assign(client, { query });
 }
 

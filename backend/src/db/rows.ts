@@ -1,12 +1,7 @@
-import type { Booking, Organisation, Room } from '@doorplate/core';
+import type { Booking, Room } from '@doorplate/core';
 import type { Flag, Row } from './tables';
 
 export const flag = (value: boolean): Flag => (value ? 1 : 0);
-
-export const organisationFromRow = (row: Row<'organisations'>): Organisation => ({
-  ...row,
-  workDays: JSON.parse(row.workDays) as number[],
-});
 
 export const roomFromRow = (row: Row<'rooms'>): Room => ({ ...row, active: row.active === 1 });
 

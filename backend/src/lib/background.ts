@@ -1,7 +1,26 @@
+import { setImmediate } from 'node:timers/promises';
+import pLimit from 'p-limit';
+
+// A turn of the event loop that is this short has served no request.
+const IDLE_TURN_MS = 0.1;
+const LONGEST_WAIT_FOR_LULL_MS = 50;
+
+async function lull(): Promise<void> {
+  const giveUpAt = performance.now() + LONGEST_WAIT_FOR_LULL_MS;
+  // The rest of the present turn may not have looked for requests.
+  await setImmediate();
+  for (let turnBegan = -Infinity; performance.now() - turnBegan > IDLE_TURN_MS;) {
+    turnBegan = performance.now();
+    if (turnBegan > giveUpAt) return;
+    await setImmediate();
+  }
+}
+
 /** Work that outlives the request which began it. Failures are logged, and stopping waits for it. */
 export class Background {
   readonly #running = new Set<Promise<unknown>>();
   readonly #stop = new AbortController();
+  readonly #turns = pLimit(1);
   readonly signal = this.#stop.signal;
 
   constructor(private readonly onError: (error: unknown) => void) {}
@@ -18,6 +37,11 @@ export class Background {
 
   start(work: () => Promise<unknown>): void {
     void this.run(work);
+  }
+
+  /** Await it before each step of a long job. Requests go first, but cannot stop the job. */
+  nextTurn(): Promise<void> {
+    return this.#turns(lull);
   }
 
   async settle(): Promise<void> {

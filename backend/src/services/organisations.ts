@@ -1,21 +1,26 @@
 import type { Organisation, ProviderName } from '@doorplate/core';
-import { organisationFromRow } from '../db/rows';
+import { prepared } from '../db/prepared';
 import type { Database } from '../db/tables';
+import { notFound } from '../lib/errors';
 
 export interface LinkedOrganisation extends Organisation {
   /** Null until an administrator links the groupware. */
   provider: ProviderName | null;
 }
 
-export async function loadOrganisation(db: Database, orgId: string): Promise<LinkedOrganisation> {
-  const row = await db
+const readOrganisation = prepared((db, { orgId }: { orgId: string }) =>
+  db
     .selectFrom('organisations')
     .leftJoin('calendar_links', 'calendar_links.orgId', 'organisations.id')
     .selectAll('organisations')
     .select('provider')
-    .where('id', '=', orgId)
-    .executeTakeFirstOrThrow();
-  return { ...organisationFromRow(row), provider: row.provider };
+    .where('id', '=', orgId),
+);
+
+export async function loadOrganisation(db: Database, orgId: string): Promise<LinkedOrganisation> {
+  const [row] = await readOrganisation(db, { orgId });
+  if (!row) throw notFound('organisation');
+  return { ...row, workDays: JSON.parse(row.workDays) as number[] };
 }
 
 export async function organisationIds(db: Database): Promise<string[]> {

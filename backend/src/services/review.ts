@@ -1,10 +1,8 @@
 import { DAY, groupBy, reviewBookings, type Booking, type Delivery } from '@doorplate/core';
-import { setImmediate } from 'node:timers/promises';
 import type { Context } from '../context';
-import { batchesOf, bookingFromRow } from '../db/rows';
-import { loadOrganisation } from './organisations';
+import { bookingFromRow } from '../db/rows';
 import { changeRoom } from './room-transaction';
-import { doorSpan, doorVersion, reviewFactsOf } from './schedule';
+import { doorSpan, doorVersion, findBookings, loadRoomAt, reviewFactsOf } from './schedule';
 
 /**
  * Judges again, with the room locked, the bookings that looked due for a change: moves deadlines,
@@ -24,14 +22,9 @@ export function reviewRoom(
       horizon: doorSpan(locked).end,
       replaces: delivered.replaces,
     };
-    for (const ids of batchesOf(due.map(({ id }) => id))) {
-      const rows = await trx.selectFrom('bookings').selectAll().where('id', 'in', ids).execute();
-      const bookings = rows.map(bookingFromRow);
-      await locked.save(
-        reviewBookings(reviewFactsOf(locked, bookings), tablets, delivery),
-        bookings,
-      );
-    }
+    const ids = due.map(({ id }) => id);
+    const bookings = await findBookings(trx, roomId, ids);
+    await locked.save(reviewBookings(reviewFactsOf(locked, bookings), tablets, delivery), bookings);
     return locked.room.revision;
   });
 }
@@ -54,15 +47,10 @@ export async function reviewAllRooms(context: Context): Promise<void> {
   for (const [roomId, bookings] of byRoom) {
     if (background.signal.aborted) return;
     // A room whose tablet is dead stays overdue, and needs no write every minute.
-    const room = await db
-      .selectFrom('rooms')
-      .selectAll()
-      .where('id', '=', roomId)
-      .executeTakeFirstOrThrow();
-    const at = { room, org: await loadOrganisation(db, room.orgId), now };
+    const at = await loadRoomAt(db, roomId, now);
     const tablets = await presence.tablets(db, 'roomId', roomId);
     const due = reviewBookings(reviewFactsOf(at, bookings), tablets).bookings;
     if (due.length > 0) await reviewRoom(context, roomId, due);
-    await setImmediate();
+    await background.nextTurn();
   }
 }

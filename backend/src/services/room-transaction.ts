@@ -1,20 +1,14 @@
-import {
-  blocksRoom,
-  doorBooking,
-  type Booking,
-  type DoorBooking,
-  type RoomChanges,
-} from '@doorplate/core';
-import { randomUUID } from 'node:crypto';
+import type { Booking, RoomChanges } from '@doorplate/core';
 import type { Context } from '../context';
 import { EVERY_ROOM } from '../db/cluster';
-import { batchesOf, bookingToRow } from '../db/rows';
+import { prepared } from '../db/prepared';
 import type { Database } from '../db/tables';
 import { notFound } from '../lib/errors';
 import { isReadOnly } from './calendar/state';
 import { loadOrganisation } from './organisations';
 import { keepSummaries } from './reports/summaries';
 import { hasCalendar, type RoomAt } from './schedule';
+import { storeBookings, storeLog, storeWrites } from './store-changes';
 
 export interface LockedRoom extends RoomAt {
   /** Use this, never the context's `db`, which would deadlock on SQLite. */
@@ -25,52 +19,17 @@ export interface LockedRoom extends RoomAt {
   refreshDoor(): void;
 }
 
-const DOOR_FIELDS = Object.keys(doorBooking.shape) as (keyof DoorBooking)[];
+const lockRoom = prepared((db, { roomId }: { roomId: string }) =>
+  db
+    .updateTable('rooms')
+    .set((eb) => ({ revision: eb('revision', '+', 1) }))
+    .where('id', '=', roomId)
+    .returningAll(),
+);
 
-const looksDifferent = (before: Booking | undefined, after: Booking) =>
-  DOOR_FIELDS.some((field) => before?.[field] !== after[field]);
-
-/** Returns whether the door would show any difference. */
-async function saveBookings(
-  { trx, now }: LockedRoom,
-  bookings: readonly Booking[],
-  before: ReadonlyMap<string, Booking>,
-): Promise<boolean> {
-  const changed = bookings.filter(({ id }) => before.has(id));
-  const added = bookings.filter(({ id }) => !before.has(id));
-  // Only one live booking may have an external id, so those that give theirs up go first.
-  changed.sort((a, b) => Number(blocksRoom(a)) - Number(blocksRoom(b)));
-  for (const booking of changed) {
-    const updatedAt = looksDifferent(before.get(booking.id), booking) ? now : booking.updatedAt;
-    const { id, roomId, orgId, ...row } = bookingToRow({ ...booking, updatedAt });
-    await trx.updateTable('bookings').set(row).where('id', '=', id).execute();
-  }
-  for (const batch of batchesOf(added)) {
-    await trx.insertInto('bookings').values(batch.map(bookingToRow)).execute();
-  }
-  return bookings.some((booking) => looksDifferent(before.get(booking.id), booking));
-}
-
-async function saveLog({ trx, room, now }: LockedRoom, log: RoomChanges['log']): Promise<void> {
-  for (const { id = randomUUID(), detail = {}, ...entry } of log) {
-    const event = { ...entry, id, orgId: room.orgId, roomId: room.id, receivedAt: now };
-    await trx
-      .insertInto('room_events')
-      .values({ ...event, detail: JSON.stringify(detail) })
-      .execute();
-  }
-}
-
-async function queueWrites({ trx, now }: LockedRoom, writes: RoomChanges['writes']): Promise<void> {
-  for (const { kind, booking } of writes) {
-    const { id: bookingId, roomId, externalId, holdKey, start, end } = booking;
-    const write = { kind, bookingId, roomId, externalId, holdKey, start, end };
-    await trx
-      .insertInto('calendar_writes')
-      .values({ ...write, id: randomUUID(), nextAttemptAt: now })
-      .execute();
-  }
-}
+const setVersion = prepared((db, { roomId, version }: { roomId: string; version: number }) =>
+  db.updateTable('rooms').set({ version }).where('id', '=', roomId),
+);
 
 function announce(context: Context, roomId: string): void {
   context.watchers.wake(roomId);
@@ -86,16 +45,13 @@ export async function changeRoom<T>(
   roomId: string,
   work: (locked: LockedRoom) => Promise<T>,
 ): Promise<T> {
+  const saved = new Map<string, Booking>();
+  let roomChanged = false;
   let doorChanged = false;
   let writesQueued = false;
 
-  const result = await context.db.transaction().execute(async (trx) => {
-    const room = await trx
-      .updateTable('rooms')
-      .set((eb) => ({ revision: eb('revision', '+', 1) }))
-      .where('id', '=', roomId)
-      .returningAll()
-      .executeTakeFirst();
+  const { result, ...after } = await context.db.transaction().execute(async (trx) => {
+    const [room] = await lockRoom(trx, { roomId });
     if (!room) throw notFound('room');
     const org = await loadOrganisation(trx, room.orgId);
 
@@ -104,25 +60,24 @@ export async function changeRoom<T>(
       room,
       org,
       now: context.clock.now(),
-      refreshDoor: () => void (doorChanged = true),
+      refreshDoor: () => void (roomChanged = doorChanged = true),
       async save({ bookings, log, writes }, before) {
         const beforeById = new Map(before.map((booking) => [booking.id, booking]));
-        if (await saveBookings(locked, bookings, beforeById)) doorChanged = true;
+        if (await storeBookings(locked, bookings, beforeById)) doorChanged = true;
+        for (const booking of bookings) saved.set(booking.id, booking);
         await keepSummaries(locked, bookings, beforeById);
-        await saveLog(locked, log);
+        await storeLog(locked, log);
         if (writes.length === 0 || !hasCalendar(locked) || isReadOnly(org.provider)) return;
-        await queueWrites(locked, writes);
+        await storeWrites(locked, writes);
         writesQueued = true;
       },
     };
     const result = await work(locked);
-    if (doorChanged) {
-      const version = room.version + 1;
-      await trx.updateTable('rooms').set({ version }).where('id', '=', roomId).execute();
-    }
-    return result;
+    if (doorChanged) await setVersion(trx, { roomId, version: ++room.version });
+    return { result, room, org };
   });
 
+  if (!roomChanged) context.doorViews.advance(after, [...saved.values()]);
   if (doorChanged) announce(context, roomId);
   if (writesQueued) context.onWritesQueued(roomId);
   return result;

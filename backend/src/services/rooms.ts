@@ -136,5 +136,5 @@ export async function deleteRoom(context: Context, orgId: string, roomId: string
       .where('id', '=', roomId)
       .execute();
   });
-  context.doorViews.delete(roomId);
+  context.doorViews.forget(roomId);
 }

@@ -9,15 +9,27 @@ import {
 } from '@doorplate/core';
 import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
+import { isAmong, prepared } from '../db/prepared';
 import { bookingFromRow } from '../db/rows';
 import type { Database, Row } from '../db/tables';
-import type { LinkedOrganisation } from './organisations';
+import { notFound } from '../lib/errors';
+import { loadOrganisation, type LinkedOrganisation } from './organisations';
 
 /** A stored room, with what is needed to read it. */
 export interface RoomAt {
   room: Row<'rooms'>;
   org: LinkedOrganisation;
   now: number;
+}
+
+const readRoom = prepared((db, { roomId }: { roomId: string }) =>
+  db.selectFrom('rooms').selectAll().where('id', '=', roomId),
+);
+
+export async function loadRoomAt(db: Database, roomId: string, now: number): Promise<RoomAt> {
+  const [room] = await readRoom(db, { roomId });
+  if (!room) throw notFound('room');
+  return { room, org: await loadOrganisation(db, room.orgId), now };
 }
 
 const DAYS_AHEAD_ON_DOOR = 3;
@@ -81,11 +93,23 @@ export const IS_LIVE = sql<boolean>`state in ('scheduled', 'checked_in')`;
 export const selectBookingsIn = (db: Database, roomId: string, span: Interval) =>
   selectBookings(db, roomId).where('end', '>', span.start).where('start', '<', span.end);
 
-export async function bookingsIn(db: Database, roomId: string, span: Interval): Promise<Booking[]> {
-  return (await selectBookingsIn(db, roomId, span).execute()).map(bookingFromRow);
-}
+const readBookingsIn = prepared((db, wanted: Interval & { roomId: string }) =>
+  selectBookingsIn(db, wanted.roomId, wanted),
+);
 
-export async function findBooking(db: Database, roomId: string, id: string) {
-  const row = await selectBookings(db, roomId).where('id', '=', id).executeTakeFirst();
-  return row && bookingFromRow(row);
-}
+export const bookingsIn = async (db: Database, roomId: string, { start, end }: Interval) =>
+  (await readBookingsIn(db, { roomId, start, end })).map(bookingFromRow);
+
+// By id alone, or SQLite would read all of the room's bookings.
+const readBookings = prepared((db, { ids }: { ids: string[] }) =>
+  db
+    .selectFrom('bookings')
+    .selectAll()
+    .where(isAmong(db, 'id', ids)),
+);
+
+export const findBookings = async (db: Database, roomId: string, ids: string[]) =>
+  (await readBookings(db, { ids })).filter((row) => row.roomId === roomId).map(bookingFromRow);
+
+export const findBooking = async (db: Database, roomId: string, id: string) =>
+  (await findBookings(db, roomId, [id])).at(0);

@@ -1,7 +1,8 @@
 import { calendarSignIn, HOUR, SECOND } from '@doorplate/core';
 import type { LimitFunction } from 'p-limit';
-import { setImmediate, setTimeout } from 'node:timers/promises';
+import { setTimeout } from 'node:timers/promises';
 import type { Context } from '../../context';
+import { prepared } from '../../db/prepared';
 import type { Row } from '../../db/tables';
 import { waitAtMost } from '../../lib/background';
 import { GroupwareError, type Provider, type RoomCalendar } from './providers/provider';
@@ -45,7 +46,7 @@ export type LinkedRoom = Pick<Row<'rooms'>, 'id' | 'orgId' | 'sealedSignIn' | 'r
   sealedLink: string;
 };
 
-export const selectLinkedRooms = ({ db }: Context) =>
+export const selectLinkedRooms = ({ db }: Pick<Context, 'db'>) =>
   db
     .selectFrom('rooms')
     .innerJoin('organisations', 'organisations.id', 'rooms.orgId')
@@ -55,8 +56,12 @@ export const selectLinkedRooms = ({ db }: Context) =>
     .where('calendarResourceId', 'is not', null)
     .$narrowType<{ calendarResourceId: string }>();
 
-export const findLinkedRoom = (context: Context, roomId: string): Promise<LinkedRoom | undefined> =>
-  selectLinkedRooms(context).where('rooms.id', '=', roomId).executeTakeFirst();
+const readLinkedRoom = prepared((db, { roomId }: { roomId: string }) =>
+  selectLinkedRooms({ db }).where('rooms.id', '=', roomId),
+);
+
+export const findLinkedRoom = async ({ db }: Context, roomId: string) =>
+  (await readLinkedRoom(db, { roomId })).at(0);
 
 const PAUSE_WORTH_WAITING = 5 * SECOND;
 export const LONGEST_PAUSE = HOUR;
@@ -107,23 +112,17 @@ export function explain({ logError, background }: Context, error: unknown): stri
 }
 
 const LONGEST_TURN = 2 * SECOND;
-const LOOP_TURNS_FOR_TABLETS = 8;
-
-/** Node accepts one connection for each turn of its loop, so back-to-back rooms would keep taps out. */
-async function letTabletsIn(): Promise<void> {
-  for (let turn = 0; turn < LOOP_TURNS_FOR_TABLETS; turn++) await setImmediate();
-}
 
 /** Works on rooms side by side. A slow one gives up its turn and goes on, holding up no other. */
 export async function forEachRoom(
-  { background, calendar }: Context,
+  { background }: Context,
   slots: LimitFunction,
   roomIds: readonly string[],
   work: (roomId: string) => Promise<unknown>,
 ): Promise<void> {
   const started: Promise<unknown>[] = [];
   await slots.map(roomIds, async (roomId) => {
-    await calendar.starts(letTabletsIn);
+    await background.nextTurn();
     const task = background.run(() => work(roomId));
     started.push(task);
     return waitAtMost(LONGEST_TURN, task);

@@ -60,6 +60,7 @@ export async function forgetCalendar(locked: LockedRoom): Promise<void> {
   await trx.deleteFrom('calendar_writes').where('roomId', '=', room.id).execute();
   const neverRead = { syncRunAt: null, syncError: null, syncedAt: null, importedUntil: null };
   await trx.updateTable('rooms').set(neverRead).where('id', '=', room.id).execute();
+  locked.refreshDoor();
 }
 
 const syncColumns = (read: CalendarRead, window: Interval, startedAt: number, now: number) => ({

@@ -19,8 +19,6 @@ export class CalendarState {
     writes: pLimit(ROOMS_AT_ONCE),
     checks: pLimit(ROOMS_AT_ONCE),
   };
-  /** Rooms' turns start one after another. */
-  readonly starts = pLimit(1);
   /** By room: until when the groupware has asked us to stay away. */
   readonly pausedUntil = new Map<string, number>();
   /** By room: what its calendar looked like when it was last imported, and when it was checked. */

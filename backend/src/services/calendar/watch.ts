@@ -1,13 +1,7 @@
 import { SECOND } from '@doorplate/core';
 import type { Context } from '../../context';
-import { isOnline } from '../kiosk/presence';
-import {
-  findLinkedRoom,
-  forEachRoom,
-  linkedProvider,
-  selectLinkedRooms,
-  withGroupware,
-} from './groupware';
+import { ONLINE_WITHIN } from '../kiosk/presence';
+import { findLinkedRoom, forEachRoom, linkedProvider, withGroupware } from './groupware';
 import { importRoom, importWindow, markOf } from './import';
 import { GroupwareError } from './providers/provider';
 
@@ -46,14 +40,16 @@ export async function checkForChanges(context: Context, orgId: string): Promise<
   const provider = await linkedProvider(context, orgId).catch(() => null);
   if (!provider) return;
   const now = clock.now();
-  const tablets = await presence.tablets(db, 'orgId', orgId);
-  const online = new Set(
-    tablets.filter((tablet) => isOnline(tablet, now)).map(({ roomId }) => roomId),
-  );
-  const rooms = await selectLinkedRooms(context)
-    .clearSelect()
+  await presence.flush();
+  const rooms = await db
+    .selectFrom('devices')
+    .innerJoin('presence', 'presence.deviceId', 'devices.id')
+    .innerJoin('rooms', 'rooms.id', 'devices.roomId')
     .select('rooms.id')
+    .distinct()
     .where('rooms.orgId', '=', orgId)
+    .where('calendarResourceId', 'is not', null)
+    .where('lastSeenAt', '>=', now - ONLINE_WITHIN)
     .execute();
 
   const checkedAt = (roomId: string) => state.checkedAt.get(roomId) ?? 0;
@@ -62,7 +58,7 @@ export async function checkForChanges(context: Context, orgId: string): Promise<
   const quota = Math.ceil(provider.checksPerSecond * WATCH_TICK_SECONDS * state.checkPace);
   const due = rooms
     .map(({ id }) => id)
-    .filter((id) => online.has(id) && now - checkedAt(id) >= CHECK_EVERY && isFree(id))
+    .filter((id) => now - checkedAt(id) >= CHECK_EVERY && isFree(id))
     .sort((a, b) => checkedAt(a) - checkedAt(b))
     .slice(0, Math.max(0, quota - state.slots.checks.pendingCount));
 

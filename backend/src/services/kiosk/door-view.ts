@@ -1,94 +1,72 @@
 import {
   blocksRoom,
-  byStart,
   daysAround,
+  doorBooking,
   MINUTE,
   overlaps,
   reviewBookings,
   schedule,
   type Booking,
+  type Interval,
   type RoomFacts,
 } from '@doorplate/core';
-import type { Context } from '../../context';
-import { bookingFromRow } from '../../db/rows';
-import { loadOrganisation } from '../organisations';
-import {
-  IS_LIVE,
-  selectBookingsIn,
-  doorSpan,
-  doorVersion,
-  reviewFactsOf,
-  reviewSpan,
-  scheduleOf,
-} from '../schedule';
+import type { z } from 'zod';
+import { doorSpan, doorVersion, reviewFactsOf, scheduleOf, type RoomAt } from '../schedule';
 
-/** What a room's polls need, kept for as long as the room's revision stands. */
+/** What a room's polls need. It is text where it can be, since every room's is kept in memory. */
 export interface DoorView {
   builtAt: number;
   expiresAt: number;
   version: number;
-  horizon: number;
+  span: Interval;
   midnight: number;
-  /** The snapshot's fields but the first three, as JSON with no opening brace. */
-  scheduleJson: string;
+  /** The snapshot's `validUntil`, `room` and `settings`, as JSON with no braces. */
+  roomJson: string;
+  bookingsJson: string;
   /** It holds only the bookings that a poll might change before the view expires. */
   facts: RoomFacts;
 }
 
-export type DoorViewCache = Map<string, { revision: number; view: Promise<DoorView> }>;
-
 const VIEW_LIFETIME = 30 * MINUTE;
 
-async function buildView({ db, clock }: Context, roomId: string): Promise<DoorView> {
-  // The room is read first: a change in between then shows as a newer version at the next poll.
-  const room = await db
-    .selectFrom('rooms')
-    .selectAll()
-    .where('id', '=', roomId)
-    .executeTakeFirstOrThrow();
-  const at = { room, org: await loadOrganisation(db, room.orgId), now: clock.now() };
-  const span = doorSpan(at);
-  const rows = await selectBookingsIn(db, roomId, reviewSpan(at))
-    .where((eb) => eb.or([eb('end', '>', span.start), IS_LIVE]))
-    .where('state', '!=', 'cancelled')
-    .execute();
-  const bookings = rows.map(bookingFromRow);
-
-  const shown = bookings.filter((each) => overlaps(each, span));
-  const delivery = { version: doorVersion(at), horizon: span.end };
+export function emptyView(at: RoomAt): DoorView {
+  const { bookings, ...room } = schedule.encode(scheduleOf(at, []));
   const midnight = daysAround(at.now, at.org.timezone).end;
-  const expiresAt = Math.min(at.now + VIEW_LIFETIME, midnight);
-
-  const unsettled = reviewBookings(reviewFactsOf(at, bookings), [], delivery).bookings;
-  const mightChange = (booking: Booking) =>
-    blocksRoom(booking) &&
-    (booking.start < expiresAt + MINUTE || unsettled.some(({ id }) => id === booking.id));
-
   return {
-    ...delivery,
     builtAt: at.now,
-    expiresAt,
+    expiresAt: Math.min(at.now + VIEW_LIFETIME, midnight),
+    version: doorVersion(at),
+    span: doorSpan(at),
     midnight,
-    scheduleJson: JSON.stringify(schedule.encode(scheduleOf(at, shown.sort(byStart)))).slice(1),
-    facts: reviewFactsOf(at, bookings.filter(mightChange)),
+    roomJson: JSON.stringify(room).slice(1, -1),
+    bookingsJson: JSON.stringify(bookings),
+    facts: reviewFactsOf(at, []),
   };
 }
 
-/** A view that is no older than the revision. A room's tablets share it, also while it is built. */
-export async function viewOf(
-  context: Context,
-  roomId: string,
-  revision: number,
-): Promise<DoorView> {
-  const { doorViews, clock } = context;
-  const cached = doorViews.get(roomId);
-  if (cached?.revision === revision) {
-    const view = await cached.view;
-    const now = clock.now();
-    if (view.builtAt <= now && now < view.expiresAt) return view;
-  }
-  const view = buildView(context, roomId);
-  doorViews.set(roomId, { revision, view });
-  view.catch(() => doorViews.delete(roomId));
-  return view;
+type SentBooking = z.input<typeof doorBooking>;
+
+// Instants in UTC sort as text.
+const sortKey = ({ start, end, id }: SentBooking) => start + end + id;
+
+/** The view with these bookings added, or in place of their earlier selves. */
+export function withBookings(view: DoorView, bookings: readonly Booking[]): DoorView {
+  if (bookings.length === 0) return view;
+  const { version, span, expiresAt, facts } = view;
+  const ids = new Set(bookings.map(({ id }) => id));
+  const isUntouched = ({ id }: { id: string }) => !ids.has(id);
+
+  const sent = bookings
+    .filter((booking) => booking.state !== 'cancelled' && overlaps(booking, span))
+    .map((booking) => doorBooking.encode(booking))
+    .concat((JSON.parse(view.bookingsJson) as SentBooking[]).filter(isUntouched))
+    .sort((a, b) => (sortKey(a) < sortKey(b) ? -1 : 1));
+
+  const unsettled = reviewBookings({ ...facts, bookings }, [], { version, horizon: span.end });
+  const mightChange = (booking: Booking) =>
+    blocksRoom(booking) &&
+    (booking.start < expiresAt + MINUTE || unsettled.bookings.some(({ id }) => id === booking.id));
+  const watched = facts.bookings.filter(isUntouched).concat(bookings.filter(mightChange));
+
+  return { ...view, bookingsJson: JSON.stringify(sent), facts: { ...facts, bookings: watched } };
 }

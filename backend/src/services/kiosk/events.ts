@@ -9,6 +9,7 @@ import {
   type RefusalCode,
 } from '@doorplate/core';
 import type { Context } from '../../context';
+import { prepared } from '../../db/prepared';
 import { waitAtMost } from '../../lib/background';
 import { RequestError } from '../../lib/errors';
 import { importRoom } from '../calendar/import';
@@ -23,12 +24,12 @@ const FORCED_IMPORT_WAIT = 6 * SECOND;
 const refusal = (code: RefusalCode) =>
   new RequestError(code === 'overlap' ? 409 : 422, code, REFUSALS[code]);
 
+const readLogged = prepared((db, { id }: { id: string }) =>
+  db.selectFrom('room_events').select(['roomId', 'type']).where('id', '=', id),
+);
+
 async function isRepeat({ trx, room }: LockedRoom, event: DoorEvent): Promise<boolean> {
-  const logged = await trx
-    .selectFrom('room_events')
-    .select(['roomId', 'type'])
-    .where('id', '=', event.id)
-    .executeTakeFirst();
+  const [logged] = await readLogged(trx, { id: event.id });
   if (logged && (logged.roomId !== room.id || logged.type !== event.type))
     throw refusal('id_taken');
   return logged !== undefined;
@@ -87,7 +88,7 @@ export async function recordDoorEvent(context: Context, tablet: Tablet, event: D
     const changes = decideDoorEvent(event, factsOf(locked, bookings));
     if (isRefusal(changes)) throw refusal(changes.refused);
     if (await isOvertaken(locked, tablet, event)) return;
-    const log = changes.log.map((entry) => ({ ...entry, deviceId: tablet.id }));
+    const log = changes.log.map((entry) => ({ deviceId: tablet.id, ...entry }));
     await locked.save({ ...changes, log }, bookings);
   });
   return currentSnapshot(context, tablet);

@@ -6,21 +6,20 @@ import {
   type TabletPresence,
 } from '@doorplate/core';
 import type { Context } from '../../context';
-import { soleProcess } from '../../db/cluster';
 import { flag } from '../../db/rows';
 import { reviewRoom } from '../review';
-import { viewOf, type DoorView } from './door-view';
+import type { DoorView } from './door-view';
 import { identifyTablet, type Tablet } from './tablets';
 
 // Replies are JSON text, put together from the view's own.
 
 function reply(context: Context, tablet: Tablet, view: DoorView, since?: number): string {
-  const { version } = view;
+  const { version, roomJson, bookingsJson } = view;
   const { calendarSyncedAt } = tablet;
   const head = JSON.stringify(
     heartbeat.encode({ version, serverTime: context.clock.now(), calendarSyncedAt }),
   );
-  return since === version ? head : `${head.slice(0, -1)},${view.scheduleJson}`;
+  return since === version ? head : `${head.slice(0, -1)},${roomJson},"bookings":${bookingsJson}}`;
 }
 
 /** Notes a request that is not a poll. It says nothing of whether anybody has checked in. */
@@ -32,22 +31,22 @@ export function noteContact({ presence, clock }: Context, { id }: Tablet): void 
 /** The tablet has the current snapshot, or is about to get it. Acts on what that means. */
 async function deliver(
   context: Context,
-  { id, roomId, roomRevision }: Tablet,
+  { roomId, roomRevision }: Tablet,
   heard: { askedAt: number | null; awakeSince: number; replaces?: number },
 ): Promise<DoorView> {
-  const { db, clock, presence, cluster } = context;
-  const view = await viewOf(context, roomId, roomRevision);
+  const { db, clock, presence, cluster, doorViews } = context;
+  const view = await doorViews.of(roomId, roomRevision);
   const facts = { ...view.facts, now: clock.now() };
-  const delivery = { version: view.version, horizon: view.horizon, replaces: heard.replaces };
+  const delivery = { version: view.version, horizon: view.span.end, replaces: heard.replaces };
   const dueWith = (tablets: TabletPresence[]) => reviewBookings(facts, tablets, delivery).bookings;
 
   // Other tablets can only hold a change back, so this one alone shows whether any is possible.
-  if (dueWith([{ ...heard, lastSeenAt: facts.now }]).length === 0) return view;
+  if (dueWith([{ lastSeenAt: facts.now, ...heard }]).length === 0) return view;
   // The room's other tablet may ask another process, which must know that this one has asked.
-  if (cluster !== soleProcess) await presence.store(db, [id]);
+  if (cluster.mayHaveOthers) await presence.flush();
   const due = dueWith(await presence.tablets(db, 'roomId', roomId));
   if (due.length === 0) return view;
-  return viewOf(context, roomId, await reviewRoom(context, roomId, due, heard));
+  return doorViews.of(roomId, await reviewRoom(context, roomId, due, heard));
 }
 
 /** The whole snapshot, as the answer to something that the tablet did. */
@@ -74,14 +73,14 @@ export async function answerPoll(context: Context, tablet: Tablet, query: PollQu
     awakeSince: Math.min(arrivedAt, query.awakeSince ?? tablet.pairedAt),
   };
   context.presence.note({
-    ...heard,
     deviceId: tablet.id,
     lastSeenAt: arrivedAt,
     appVersion,
     canSound: canSound === undefined ? null : flag(canSound),
+    ...heard,
   });
 
-  const view = await deliver(context, tablet, { ...heard, replaces: since || undefined });
+  const view = await deliver(context, tablet, { replaces: since || undefined, ...heard });
   if (since !== view.version || wait === 0) return reply(context, tablet, view, since);
 
   const untilNextMoment = nextMoment(view, arrivedAt) - context.clock.now();
@@ -95,7 +94,7 @@ export async function answerPoll(context: Context, tablet: Tablet, query: PollQu
   return reply(
     context,
     stillPaired,
-    await viewOf(context, tablet.roomId, stillPaired.roomRevision),
+    await context.doorViews.of(tablet.roomId, stillPaired.roomRevision),
     since,
   );
 }

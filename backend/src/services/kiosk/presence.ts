@@ -1,12 +1,14 @@
 import { SECOND, type TabletPresence } from '@doorplate/core';
 import { sql } from 'kysely';
 import { setImmediate } from 'node:timers/promises';
+import { prepared } from '../../db/prepared';
 import { batchesOf } from '../../db/rows';
 import type { Database, Row } from '../../db/tables';
+import { Lanes } from '../../lib/lanes';
 
 type Sighting = Row<'presence'>;
 
-const ONLINE_WITHIN = 90 * SECOND;
+export const ONLINE_WITHIN = 90 * SECOND;
 
 export const isOnline = ({ lastSeenAt }: { lastSeenAt: number }, now: number): boolean =>
   now - lastSeenAt <= ONLINE_WITHIN;
@@ -43,6 +45,24 @@ async function store(db: Database, sightings: Sighting[]): Promise<void> {
     .execute();
 }
 
+const tabletsBy = (column: 'roomId' | 'orgId' | 'id') =>
+  prepared((db, { id }: { id: string }) =>
+    db
+      .selectFrom('devices')
+      .innerJoin('presence', 'presence.deviceId', 'devices.id')
+      .select(['roomId', 'label', 'pairedAt'])
+      .selectAll('presence')
+      .where(column, '=', id)
+      .where('roomId', 'is not', null)
+      .$narrowType<{ roomId: string; pairedAt: number }>(),
+  );
+
+const READ_TABLETS = {
+  roomId: tabletsBy('roomId'),
+  orgId: tabletsBy('orgId'),
+  id: tabletsBy('id'),
+};
+
 export interface PairedTablet extends TabletPresence {
   id: string;
   roomId: string;
@@ -55,38 +75,35 @@ export interface PairedTablet extends TabletPresence {
 export class PresenceLog {
   readonly #latest = new Map<string, Sighting>();
   readonly #unsaved = new Set<string>();
+  readonly #flushes = new Lanes();
+
+  constructor(private readonly db: Database) {}
 
   note(sighting: Sighting): void {
     this.#latest.set(sighting.deviceId, updated(this.#latest.get(sighting.deviceId), sighting));
     this.#unsaved.add(sighting.deviceId);
   }
 
-  /** Stores these tablets' sightings now, for other processes to see. */
-  async store(db: Database, deviceIds: readonly string[]): Promise<void> {
-    const sightings = deviceIds.flatMap((id) => this.#latest.get(id) ?? []);
-    if (sightings.length > 0) await store(db, sightings);
-  }
-
-  async flush(db: Database): Promise<void> {
+  async #storeUnsaved(): Promise<void> {
     // In one order, so that two processes cannot deadlock.
     for (const deviceIds of batchesOf([...this.#unsaved].sort())) {
       for (const id of deviceIds) this.#unsaved.delete(id);
-      await this.store(db, deviceIds);
+      await store(
+        this.db,
+        deviceIds.flatMap((id) => this.#latest.get(id) ?? []),
+      );
       await setImmediate();
     }
   }
 
+  /** Stores all that has been noted so far, for other processes to see. */
+  flush(): Promise<void> {
+    return this.#flushes.run('', () => this.#storeUnsaved());
+  }
+
   /** The paired tablets of a room or an organisation, with the newest that is known of each. */
-  async tablets(db: Database, of: 'roomId' | 'orgId' | 'id', id: string): Promise<PairedTablet[]> {
-    const rows = await db
-      .selectFrom('devices')
-      .innerJoin('presence', 'presence.deviceId', 'devices.id')
-      .select(['roomId', 'label', 'pairedAt'])
-      .selectAll('presence')
-      .where(of, '=', id)
-      .where('roomId', 'is not', null)
-      .$narrowType<{ roomId: string; pairedAt: number }>()
-      .execute();
+  async tablets(db: Database, of: keyof typeof READ_TABLETS, id: string): Promise<PairedTablet[]> {
+    const rows = await READ_TABLETS[of](db, { id });
     return rows.map((row) => {
       const latest = this.#latest.get(row.deviceId);
       const seen = latest && latest.lastSeenAt >= row.lastSeenAt ? updated(row, latest) : row;

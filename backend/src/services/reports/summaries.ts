@@ -6,8 +6,10 @@ import {
   summariesToStore,
   WorkingTime,
   type CountedBooking,
+  type DayRun,
 } from '@doorplate/core/usage';
 import type { InferResult } from 'kysely';
+import { prepared } from '../../db/prepared';
 import { batchesOf } from '../../db/rows';
 import type { Database } from '../../db/tables';
 import type { LockedRoom } from '../room-transaction';
@@ -24,6 +26,17 @@ export const countedFromRow = (row: CountedRow): CountedBooking => ({
   allDay: row.allDay === 1,
 });
 
+const readCounted = prepared((db, wanted: Interval & { roomId: string }) =>
+  selectCountedIn(db, wanted).where('roomId', '=', wanted.roomId),
+);
+
+const deleteSummaries = prepared((db, { roomId, first, last }: DayRun & { roomId: string }) =>
+  db
+    .deleteFrom('day_summaries')
+    .where('roomId', '=', roomId)
+    .where((eb) => eb.between('day', first, last)),
+);
+
 /** Works out afresh every day that these bookings of the room have a part in. */
 export async function summariseDaysOf(
   { trx, room, org }: LockedRoom,
@@ -31,16 +44,10 @@ export async function summariseDaysOf(
 ): Promise<void> {
   const time = new WorkingTime(org);
   for (const run of storedDaysOf(touching, time)) {
-    const rows = await selectCountedIn(trx, time.spanOf(run))
-      .where('roomId', '=', room.id)
-      .execute();
-    await trx
-      .deleteFrom('day_summaries')
-      .where('roomId', '=', room.id)
-      .where((eb) => eb.between('day', run.first, run.last))
-      .execute();
+    const rows = await readCounted(trx, { roomId: room.id, ...time.spanOf(run) });
+    await deleteSummaries(trx, { roomId: room.id, ...run });
     for (const batch of batchesOf(summariesToStore(rows.map(countedFromRow), run, time))) {
-      const summaries = batch.map((summary) => ({ ...summary, roomId: room.id }));
+      const summaries = batch.map((summary) => ({ roomId: room.id, ...summary }));
       await trx.insertInto('day_summaries').values(summaries).execute();
     }
   }
