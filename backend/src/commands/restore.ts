@@ -1,4 +1,4 @@
-import { checkInOpensAt, SECOND } from '@doorplate/core';
+import { CHECK_IN_LEAD, SECOND } from '@doorplate/core';
 import { CompiledQuery, sql } from 'kysely';
 import { explainDatabaseFault, nameOf, openDatabase } from '../db/connection';
 import { keepServersOut } from '../db/locks';
@@ -58,14 +58,13 @@ async function highestVersion(trx: Database): Promise<number> {
 
 /** A check-in made since the backup is not in it, so these get no full grace period to miss. */
 async function spareMeetingsSince(trx: Database, takenAt: number, now: number): Promise<void> {
-  const checkInLead = now - checkInOpensAt({ start: now, end: now });
   await trx
     .updateTable('bookings')
     .set((eb) => ({ graceFrom: eb.ref('end'), checkInDeadline: eb.ref('end') }))
     .where('state', '=', 'scheduled')
     .where('checkInDeadline', 'is not', null)
     .where('end', '>', takenAt)
-    .where('start', '<=', now + checkInLead)
+    .where('start', '<=', now + CHECK_IN_LEAD)
     .execute();
 }
 

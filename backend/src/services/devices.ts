@@ -2,7 +2,7 @@ import type { Device } from '@doorplate/core';
 import type { Context } from '../context';
 import { notFound } from '../lib/errors';
 import { isOnline, type PairedTablet } from './kiosk/presence';
-import { changeOwnRoom, selectRooms } from './rooms';
+import { byName, changeOwnRoom, selectRooms } from './rooms';
 
 const asDevice = (tablet: PairedTablet, roomName: string, now: number): Device => ({
   ...tablet,
@@ -13,10 +13,13 @@ const asDevice = (tablet: PairedTablet, roomName: string, now: number): Device =
 export async function listDevices({ db, clock, presence }: Context, orgId: string) {
   const rooms = await selectRooms(db, orgId).clearSelect().select(['id', 'name']).execute();
   const roomNames = new Map(rooms.map(({ id, name }) => [id, name]));
-  const order = new Intl.Collator('en', { numeric: true });
   return (await presence.tablets(db, 'orgId', orgId))
     .map((tablet) => asDevice(tablet, roomNames.get(tablet.roomId) ?? '', clock.now()))
-    .sort((a, b) => order.compare(a.roomName, b.roomName) || order.compare(a.label, b.label));
+    .sort(
+      (a, b) =>
+        byName({ name: a.roomName }, { name: b.roomName }) ||
+        byName({ name: a.label }, { name: b.label }),
+    );
 }
 
 export async function findDevice({ db, clock, presence }: Context, orgId: string, id: string) {

@@ -1,4 +1,5 @@
 import {
+  clip,
   HOUR,
   MINUTE,
   PAIRING_ALPHABET,
@@ -81,7 +82,7 @@ export async function pairWithRoom(
 ): Promise<Device> {
   const deviceId = await changeOwnRoom(context, orgId, roomId, async ({ trx, room, now }) => {
     const others = await context.presence.tablets(trx, 'roomId', roomId);
-    const label = `${room.name.slice(0, 48)} tablet${others.length > 0 ? ` ${others.length + 1}` : ''}`;
+    const label = `${clip(room.name, 48)} tablet${others.length > 0 ? ` ${others.length + 1}` : ''}`;
     const device = await trx
       .updateTable('devices')
       .set({ orgId, roomId, label, pairedAt: now })

@@ -45,3 +45,12 @@ test.each(['edited', 'removed and made anew'])(
     expect((await admin.ok.get('/rooms')).rooms).toMatchObject([{ calendarUsername: null }]);
   },
 );
+
+test('adding all rooms passes over a calendar that a room names by its path', async () => {
+  const radicale = await radicaleWithBirch();
+  await radicale.addRoom('Oak');
+  const { admin, addRoom } = await emptyOrganisation();
+  await admin.ok.put('/calendar', { ...radicale.link, ...radicale.calendarSignIn });
+  await addRoom({ calendarResourceId: 'rooms/birch' });
+  expect((await admin.ok.post('/calendar/rooms')).rooms).toMatchObject([{ name: 'Oak' }]);
+});

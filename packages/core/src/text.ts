@@ -9,11 +9,11 @@ const UNTITLED = 'Reserved';
 export const tidyLine = (text: string): string => text.replace(/[\p{Cc}\s]+/gu, ' ').trim();
 
 // Cuts between characters, never inside an emoji's surrogate pair.
-const clip = (text: string): string =>
-  text.length <= TITLE_LIMIT
+export const clip = (text: string, limit = TITLE_LIMIT): string =>
+  text.length <= limit
     ? text
-    : Array.from(text.slice(0, 2 * TITLE_LIMIT))
-        .slice(0, TITLE_LIMIT)
+    : Array.from(text.slice(0, 2 * limit))
+        .slice(0, limit)
         .join('');
 
 const withoutAddresses = (name: string): string =>

@@ -1,4 +1,5 @@
 import {
+  clip,
   newRoom,
   organiserName,
   publicTitle,
@@ -16,7 +17,8 @@ import { loadOrganisation } from '../organisations';
 import { byName, insertRoom, selectRooms } from '../rooms';
 import { linkedProvider, roomCalendar } from './groupware';
 import { importAllRooms } from './import';
-import { askGroupware } from './link';
+import { askGroupware, describeLink } from './link';
+import { asFolder } from './providers/caldav/dav';
 import type { Provider } from './providers/provider';
 import { resourceKeyOf } from './resource-ids';
 
@@ -41,21 +43,31 @@ export async function listGroupwareRooms(
   return (await withProvider(context, orgId, (provider) => provider.listRooms())).sort(byName);
 }
 
+/** The rooms' resource keys. A CalDAV calendar typed as a path counts under its whole address. */
+async function takenCalendars(context: Context, orgId: string): Promise<Set<string>> {
+  const linked = await describeLink(context, orgId);
+  const base = linked?.provider === 'caldav' && linked.link.url && asFolder(linked.link.url).href;
+  const rooms = await selectRooms(context.db, orgId).execute();
+  return new Set(
+    rooms
+      .flatMap(({ calendarResourceId }) => calendarResourceId ?? [])
+      .map((id) => resourceKeyOf((base && URL.parse(id, base)?.href) || id)),
+  );
+}
+
 /** For groupware that keeps no capacity. */
 const ASSUMED_CAPACITY = 6;
 const FIRST_IMPORT_WAIT = 2 * SECOND;
 
 export async function addGroupwareRooms(context: Context, orgId: string): Promise<Room[]> {
   const listed = await listGroupwareRooms(context, orgId);
-  const known = new Set(
-    (await selectRooms(context.db, orgId).execute()).map((room) => room.resourceKey),
-  );
+  const known = await takenCalendars(context, orgId);
   const added: Room[] = [];
   for (const { resourceId, name, capacity } of listed) {
     if (known.has(resourceKeyOf(resourceId))) continue;
     known.add(resourceKeyOf(resourceId));
     const fields = newRoom.parse({
-      name: (tidyLine(name) || resourceId).slice(0, 60),
+      name: clip(tidyLine(name) || resourceId, 60),
       capacity: Math.min(500, capacity && capacity >= 1 ? Math.round(capacity) : ASSUMED_CAPACITY),
       calendarResourceId: resourceId,
     });

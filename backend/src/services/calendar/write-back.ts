@@ -1,5 +1,6 @@
 import {
   blocksRoom,
+  faultHiding,
   isEntryOf,
   isSameSlot,
   noChanges,
@@ -45,12 +46,10 @@ async function readAgain(
   // The import's own window, so that entries get the ids that the import gave them.
   const { start, end } = importWindow(context.clock.now(), calendar.zone);
   const window = { start: Math.min(start, booking.calendarStart), end };
-  const { entries, unreadable } = await provider.read(calendar, window);
-  const entry = entries.find((each) => isEntryOf(link, each));
-  const mayBeIt = unreadable.find(
-    ({ id }) => id === null || id === link.externalId || id === booking.seriesId,
-  );
-  if (!entry && mayBeIt) throw new GroupwareError('bad_reply', mayBeIt.reason);
+  const read = await provider.read(calendar, window);
+  const entry = read.entries.find((each) => isEntryOf(link, each));
+  const fault = faultHiding({ externalId: link.externalId, seriesId: booking.seriesId }, read);
+  if (!entry && fault) throw new GroupwareError('bad_reply', fault.reason);
   return entry;
 }
 

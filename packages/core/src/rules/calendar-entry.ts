@@ -51,3 +51,10 @@ export const isSameMeeting = (
   a: Pick<Booking, 'calendarStart' | 'organiserName'>,
   b: typeof a,
 ): boolean => sameSecond(a.calendarStart, b.calendarStart) && a.organiserName === b.organiserName;
+
+/** The fault that may be why a read lacks the booking's entry. Then it is not known to be deleted. */
+export const faultHiding = (
+  { externalId, seriesId }: Pick<Booking, 'externalId' | 'seriesId'>,
+  { unreadable }: CalendarRead,
+): UnreadableEvent | undefined =>
+  unreadable.find(({ id }) => id === null || id === externalId || id === seriesId);

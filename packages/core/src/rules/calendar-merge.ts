@@ -3,6 +3,7 @@ import type { Booking } from '../schemas/booking';
 import { organiserName, PRIVATE_TITLE, publicTitle } from '../text';
 import { HOUR, lengthInMinutes, overlaps, type Interval } from '../time';
 import {
+  faultHiding,
   hasKnownEnd,
   isEntryOf,
   isSameMeeting,
@@ -127,13 +128,11 @@ export function mergeCalendarRead(
     else if (!isReplacedByHold) unclaimed.push(entry);
   }
 
-  const isUnreadable = ({ externalId, seriesId }: Booking) =>
-    read.unreadable.some(({ id }) => id === null || id === externalId || id === seriesId);
   const vanished = room.bookings.filter(
     (each) =>
       each.inCalendar &&
       !merged.has(each) &&
-      !isUnreadable(each) &&
+      !faultHiding(each, read) &&
       overlaps({ start: each.calendarStart, end: each.calendarEnd }, window),
   );
 

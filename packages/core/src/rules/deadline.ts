@@ -1,7 +1,7 @@
 import type { DoorBooking } from '../schemas/booking';
 import { HOUR, MINUTE, type Interval } from '../time';
 
-const CHECK_IN_LEAD = 10 * MINUTE;
+export const CHECK_IN_LEAD = 10 * MINUTE;
 const LONG_BOOKING = 8 * HOUR;
 
 /** People come and go during a booking this long, so an empty room is no sign of a no-show. */

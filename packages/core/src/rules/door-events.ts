@@ -1,4 +1,5 @@
 import type { Booking } from '../schemas/booking';
+import { isoTime } from '../schemas/fields';
 import type { DoorAction, DoorEvent, InstantBook } from '../schemas/kiosk';
 import { INSTANT_TITLE } from '../text';
 import { judgeAction, refuseInstantBooking } from './door-actions';
@@ -15,8 +16,6 @@ import { completedIfOver, withGraceFrom } from './release';
 import { logEntry, noChanges, type RoomChanges, type RoomFacts } from './room-changes';
 
 // What a tablet's event means for the stored room: its bookings, its log and its calendar.
-
-const iso = (instant: number) => new Date(instant).toISOString();
 
 function bookInstantly(event: InstantBook, room: RoomFacts): RoomChanges | Refusal {
   const refusal = refuseInstantBooking(event, room.bookings, room.now);
@@ -35,7 +34,7 @@ function bookInstantly(event: InstantBook, room: RoomFacts): RoomChanges | Refus
   );
   return {
     bookings: [booking],
-    log: [{ ...logEntry(event, booking), detail: { end: iso(booking.end) } }],
+    log: [{ ...logEntry(event, booking), detail: { end: isoTime(booking.end) } }],
     writes: [{ kind: 'create', booking }],
   };
 }
@@ -63,7 +62,7 @@ function actOnBooking(event: DoorAction, room: RoomFacts): RoomChanges | Refusal
 
   const entry = logEntry(event, after);
   if (event.type === 'alarm_fired') {
-    return { ...noChanges(), log: [{ ...entry, detail: { end: iso(event.end) } }] };
+    return { ...noChanges(), log: [{ ...entry, detail: { end: isoTime(event.end) } }] };
   }
   if (after === before) return noChanges();
   if (event.type === 'check_in') {
@@ -79,7 +78,7 @@ function actOnBooking(event: DoorAction, room: RoomFacts): RoomChanges | Refusal
   const writes: RoomChanges['writes'] = [];
   if (endMoved) writes.push({ kind: 'change_end', booking });
   if (booking.state === 'cancelled') writes.push({ kind: 'release', booking });
-  const detail = { end: iso(after.end), previousEnd: iso(before.end) };
+  const detail = { end: isoTime(after.end), previousEnd: isoTime(before.end) };
   return {
     bookings: [booking],
     log: [{ ...entry, at: after.checkedOutAt ?? entry.at, detail }],

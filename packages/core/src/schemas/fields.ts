@@ -7,13 +7,14 @@ const [EARLIEST, LATEST] = [
   Date.parse('0001-01-01T00:00Z'),
   Date.parse('9999-12-31T23:59:59.999Z'),
 ];
-const inRange = (time: number) => Math.min(Math.max(time, EARLIEST), LATEST);
+export const isoTime = (time: number): string =>
+  new Date(Math.min(Math.max(time, EARLIEST), LATEST)).toISOString();
 
 /** ISO 8601 on the wire, epoch milliseconds in code. */
 export const instant = z.codec(
   z.iso.datetime({ offset: true, error: 'Give a time such as 2027-03-04T10:00:00Z' }),
   z.number(),
-  { decode: Date.parse, encode: (time) => new Date(inRange(time)).toISOString() },
+  { decode: Date.parse, encode: isoTime },
 );
 
 export const id = z.guid('Give a UUID').toLowerCase();

@@ -23,6 +23,10 @@ export interface ReadContext {
   room?: RoomIdentity;
 }
 
+/** A file gives the same read for as long as this stays the same. */
+export const viewOf = ({ zone, window }: ReadContext): string =>
+  [zone, window.start, window.end].join();
+
 export interface FileRead extends CalendarRead {
   /** Nothing in the file lasts beyond this instant. */
   endsBy: number;

@@ -54,5 +54,3 @@ export function readItems<Entry extends CalendarEntry>(
   }
   return read;
 }
-
-export const isoTime = (instant: number): string => new Date(instant).toISOString();

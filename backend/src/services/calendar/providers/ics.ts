@@ -1,5 +1,5 @@
 import type { CalendarRead } from '@doorplate/core';
-import { readCalendar } from '../icalendar/read';
+import { readCalendar, viewOf } from '../icalendar/read';
 import { GroupwareClient } from './http/client';
 import { NoTlsError } from './http/failures';
 import { digest } from './ids';
@@ -63,7 +63,7 @@ export function icsProvider(options: ProviderOptions): Provider {
     listRooms: async () => [],
 
     async read({ resourceId, zone }, window) {
-      const view = [zone, window.start, window.end].join();
+      const view = viewOf({ zone, window });
       const kept = feeds.get(resourceId);
       const known = kept?.view === view ? kept : undefined;
       const reply = await download(resourceId, known?.conditions);

@@ -9,7 +9,6 @@ export const pathParts = (url: URL): string[] =>
 
 /** An http or https address with no password in it, or null. */
 export function webAddress(text: string, base?: URL): URL | null {
-  if (!URL.canParse(text, base?.href)) return null;
-  const url = new URL(text, base);
-  return /^https?:$/.test(url.protocol) && !url.username && !url.password ? url : null;
+  const url = URL.parse(text, base?.href);
+  return url && /^https?:$/.test(url.protocol) && !url.username && !url.password ? url : null;
 }

@@ -2,6 +2,7 @@ import { SECOND, type CalendarEntry, type CalendarRead, type Interval } from '@d
 import {
   checkEntryCount,
   readCalendar,
+  viewOf,
   type FileRead,
   type ReadContext,
 } from '../../icalendar/read';
@@ -44,8 +45,6 @@ interface Snapshot {
   room: RoomIdentity;
   objects: Map<string, StoredObject>;
 }
-
-const viewOf = ({ zone, window }: ReadContext) => [zone, window.start, window.end].join();
 
 const failedObject = (): FileRead => ({
   entries: [],

@@ -1,6 +1,7 @@
+import { isoTime } from '@doorplate/core';
 import { z } from 'zod';
 import { checkEndIsTheRooms, ifUnchanged, roomSegment, widened } from '../cloud-rooms';
-import { isoTime, optionalText, readItems } from '../entries';
+import { optionalText, readItems } from '../entries';
 import { allPages } from '../http/bearer';
 import { ignoreGone, isFault } from '../http/failures';
 import {

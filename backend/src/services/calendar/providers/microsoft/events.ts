@@ -1,7 +1,7 @@
-import { calendarDate, instant, organiserName, startOfDate } from '@doorplate/core';
+import { calendarDate, instant, isoTime, organiserName, startOfDate } from '@doorplate/core';
 import { z } from 'zod';
 import type { CloudEntry } from '../cloud-rooms';
-import { isoTime, optionalText, parseItem } from '../entries';
+import { optionalText, parseItem } from '../entries';
 import { storableId } from '../ids';
 import type { RoomCalendar } from '../provider';
 

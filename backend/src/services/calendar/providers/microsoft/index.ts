@@ -1,7 +1,7 @@
-import type { Interval } from '@doorplate/core';
+import { isoTime, type Interval } from '@doorplate/core';
 import { z } from 'zod';
 import { checkEndIsTheRooms, ifUnchanged, widened } from '../cloud-rooms';
-import { isoTime, optionalText, readItems } from '../entries';
+import { optionalText, readItems } from '../entries';
 import { allPages } from '../http/bearer';
 import type { Call } from '../http/client';
 import { ignoreGone, isFault } from '../http/failures';

@@ -1,6 +1,13 @@
-import { daysAround, HOUR, instant, type CalendarEntry, type Interval } from '@doorplate/core';
+import {
+  daysAround,
+  HOUR,
+  instant,
+  isoTime,
+  type CalendarEntry,
+  type Interval,
+} from '@doorplate/core';
 import { z } from 'zod';
-import { isoTime, optionalText, parseItem } from '../entries';
+import { optionalText, parseItem } from '../entries';
 import { storableId } from '../ids';
 import type { RoomCalendar } from '../provider';
 

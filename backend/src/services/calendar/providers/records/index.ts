@@ -1,6 +1,6 @@
-import { HOUR, type CalendarLink, type Interval } from '@doorplate/core';
+import { HOUR, isoTime, type CalendarLink, type Interval } from '@doorplate/core';
 import { z } from 'zod';
-import { isoTime, readItems } from '../entries';
+import { readItems } from '../entries';
 import { GroupwareClient } from '../http/client';
 import { ignoreGone, isFault } from '../http/failures';
 import { digest } from '../ids';
