@@ -1,18 +1,15 @@
-import { setImmediate } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import pLimit from 'p-limit';
 
-// A turn of the event loop that is this short has served no request.
-const IDLE_TURN_MS = 0.1;
 const LONGEST_WAIT_FOR_LULL_MS = 50;
 
+/** Ends after a millisecond in which the process was mostly idle. */
 async function lull(): Promise<void> {
   const giveUpAt = performance.now() + LONGEST_WAIT_FOR_LULL_MS;
-  // The rest of the present turn may not have looked for requests.
-  await setImmediate();
-  for (let turnBegan = -Infinity; performance.now() - turnBegan > IDLE_TURN_MS;) {
-    turnBegan = performance.now();
-    if (turnBegan > giveUpAt) return;
-    await setImmediate();
+  while (performance.now() < giveUpAt) {
+    const before = performance.eventLoopUtilization();
+    await sleep(1);
+    if (performance.eventLoopUtilization(before).utilization < 0.5) return;
   }
 }
 

@@ -16,8 +16,9 @@ import { DONE, type Routes } from './route-plugin';
 
 const tags = ['Tablet'];
 
-/** Snapshots are cached as JSON text, which Fastify sends as it is. */
-const sendJson = (reply: FastifyReply, json: string) => reply.type('application/json').send(json);
+/** Snapshots are cached as JSON, which Fastify sends as it is. */
+const sendJson = (reply: FastifyReply, json: Buffer) =>
+  reply.type('application/json; charset=utf-8').send(json);
 
 export const kioskRoutes: Routes = async (app, { context }) => {
   app.get('/kiosk/bookings', {

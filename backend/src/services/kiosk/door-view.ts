@@ -13,24 +13,26 @@ import {
 import type { z } from 'zod';
 import { doorSpan, doorVersion, reviewFactsOf, scheduleOf, type RoomAt } from '../schedule';
 
-/** What a room's polls need. It is text where it can be, since every room's is kept in memory. */
+/** What a room's polls need. Every room's is kept in memory. */
 export interface DoorView {
   builtAt: number;
   expiresAt: number;
   version: number;
   span: Interval;
   midnight: number;
-  /** The snapshot's `validUntil`, `room` and `settings`, as JSON with no braces. */
-  roomJson: string;
-  bookingsJson: string;
+  /** The snapshot's fields but the first three, as JSON. Bytes are sent with no conversion. */
+  scheduleJson: Buffer;
   /** It holds only the bookings that a poll might change before the view expires. */
   facts: RoomFacts;
 }
 
 const VIEW_LIFETIME = 30 * MINUTE;
 
+type SentSchedule = z.input<typeof schedule>;
+
+const toJson = (sent: SentSchedule) => Buffer.from(JSON.stringify(sent));
+
 export function emptyView(at: RoomAt): DoorView {
-  const { bookings, ...room } = schedule.encode(scheduleOf(at, []));
   const midnight = daysAround(at.now, at.org.timezone).end;
   return {
     builtAt: at.now,
@@ -38,16 +40,13 @@ export function emptyView(at: RoomAt): DoorView {
     version: doorVersion(at),
     span: doorSpan(at),
     midnight,
-    roomJson: JSON.stringify(room).slice(1, -1),
-    bookingsJson: JSON.stringify(bookings),
+    scheduleJson: toJson(schedule.encode(scheduleOf(at, []))),
     facts: reviewFactsOf(at, []),
   };
 }
 
-type SentBooking = z.input<typeof doorBooking>;
-
 // Instants in UTC sort as text.
-const sortKey = ({ start, end, id }: SentBooking) => start + end + id;
+const sortKey = ({ start, end, id }: z.input<typeof doorBooking>) => start + end + id;
 
 /** The view with these bookings added, or in place of their earlier selves. */
 export function withBookings(view: DoorView, bookings: readonly Booking[]): DoorView {
@@ -56,10 +55,11 @@ export function withBookings(view: DoorView, bookings: readonly Booking[]): Door
   const ids = new Set(bookings.map(({ id }) => id));
   const isUntouched = ({ id }: { id: string }) => !ids.has(id);
 
-  const sent = bookings
+  const sent = JSON.parse(view.scheduleJson.toString()) as SentSchedule;
+  sent.bookings = bookings
     .filter((booking) => booking.state !== 'cancelled' && overlaps(booking, span))
     .map((booking) => doorBooking.encode(booking))
-    .concat((JSON.parse(view.bookingsJson) as SentBooking[]).filter(isUntouched))
+    .concat(sent.bookings.filter(isUntouched))
     .sort((a, b) => (sortKey(a) < sortKey(b) ? -1 : 1));
 
   const unsettled = reviewBookings({ ...facts, bookings }, [], { version, horizon: span.end });
@@ -68,5 +68,5 @@ export function withBookings(view: DoorView, bookings: readonly Booking[]): Door
     (booking.start < expiresAt + MINUTE || unsettled.bookings.some(({ id }) => id === booking.id));
   const watched = facts.bookings.filter(isUntouched).concat(bookings.filter(mightChange));
 
-  return { ...view, bookingsJson: JSON.stringify(sent), facts: { ...facts, bookings: watched } };
+  return { ...view, scheduleJson: toJson(sent), facts: { ...facts, bookings: watched } };
 }

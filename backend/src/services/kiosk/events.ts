@@ -68,7 +68,7 @@ const importWithin = (context: Context, { roomId }: Tablet, ms: number) =>
     context.background.run(() => importRoom(context, roomId)),
   );
 
-export async function syncForTablet(context: Context, tablet: Tablet): Promise<string> {
+export async function syncForTablet(context: Context, tablet: Tablet) {
   noteContact(context, tablet);
   await importWithin(context, tablet, FORCED_IMPORT_WAIT);
   return currentSnapshot(context, tablet);

@@ -11,15 +11,15 @@ import { reviewRoom } from '../review';
 import type { DoorView } from './door-view';
 import { identifyTablet, type Tablet } from './tablets';
 
-// Replies are JSON text, put together from the view's own.
-
-function reply(context: Context, tablet: Tablet, view: DoorView, since?: number): string {
-  const { version, roomJson, bookingsJson } = view;
+function reply(context: Context, tablet: Tablet, view: DoorView, since?: number) {
+  const { version, scheduleJson } = view;
   const { calendarSyncedAt } = tablet;
   const head = JSON.stringify(
     heartbeat.encode({ version, serverTime: context.clock.now(), calendarSyncedAt }),
   );
-  return since === version ? head : `${head.slice(0, -1)},${roomJson},"bookings":${bookingsJson}}`;
+  if (since === version) return Buffer.from(head);
+  // Two JSON objects, joined into one.
+  return Buffer.concat([Buffer.from(`${head.slice(0, -1)},`), scheduleJson.subarray(1)]);
 }
 
 /** Notes a request that is not a poll. It says nothing of whether anybody has checked in. */
@@ -50,7 +50,7 @@ async function deliver(
 }
 
 /** The whole snapshot, as the answer to something that the tablet did. */
-export async function currentSnapshot(context: Context, { secretHash }: Tablet): Promise<string> {
+export async function currentSnapshot(context: Context, { secretHash }: Tablet): Promise<Buffer> {
   const tablet = await identifyTablet(context, secretHash);
   return reply(context, tablet, await deliver(context, tablet, { askedAt: null, awakeSince: 0 }));
 }
