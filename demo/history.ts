@@ -11,13 +11,15 @@ import {
   weekday,
   type Booking,
   type LogEntry,
+  type Organisation,
   type RoomFacts,
 } from '@doorplate/core';
 import { randomUUID } from 'node:crypto';
 import type { Context } from '../backend/src/context';
-import { batchesOf, bookingToRow } from '../backend/src/db/rows';
+import { bookingToRow } from '../backend/src/db/rows';
 import { loadOrganisation, organisationIds } from '../backend/src/services/organisations';
 import { finishRebuild, orderRebuild } from '../backend/src/services/reports/rebuild';
+import { insertMany, withoutIndexes } from './bulk-load';
 import { madeUpMeeting, madeUpWeek, oneOf, seededRandom, type Random } from './habits';
 
 type Slot = ReturnType<typeof madeUpWeek>[number][number];
@@ -79,37 +81,18 @@ export interface HistoryOptions {
   seed?: number;
 }
 
-/**
- * Gives every room of the organisation a made-up past, with its log and summaries. With
- * `bookingsPerDay` it ends yesterday, and otherwise with the last hour that is over.
- */
-export async function addHistory(context: Context, options: HistoryOptions) {
+/** The rows of each day, oldest first. */
+function* madeUpDays(org: Organisation, doors, until: number, options: HistoryOptions) {
   const { days, bookingsPerDay, seed = 1 } = options;
-  const { db, clock } = context;
-  const [orgId] = await organisationIds(db);
-  const { timezone, defaultGraceMin: graceMin } = await loadOrganisation(db, orgId);
+  const { id: orgId, timezone, defaultGraceMin: graceMin } = org;
   const random = seededRandom(seed);
-  const rooms = (await db.selectFrom('rooms').select(['id', 'name']).orderBy('name').execute()).map(
-    (room) => ({ ...room, week: madeUpWeek(random), deviceId: randomUUID() }),
-  );
-  for (const batch of batchesOf(rooms)) {
-    // Tablets that have since been unpaired, so that the log has names for them.
-    const tablets = batch.map(({ deviceId: id, name }) => ({
-      id,
-      orgId,
-      label: `${name} door`,
-      deviceSecretHash: id,
-    }));
-    await db.insertInto('devices').values(tablets).execute();
-  }
-
+  const rooms = doors.map((door) => ({ ...door, week: madeUpWeek(random) }));
   const slotsOf = (day: Slot[] = []) =>
     bookingsPerDay
       ? day.toSorted((a, b) => b.demand - a.demand).slice(0, bookingsPerDay)
       : day.filter(({ demand }) => random() < demand);
-  const made = { bookings: 0, events: 0 };
   for (let daysAgo = days; daysAgo >= (bookingsPerDay ? 1 : 0); daysAgo--) {
-    const date = addDays(localDate(clock.now(), timezone), -daysAgo);
+    const date = addDays(localDate(until, timezone), -daysAgo);
     const bookings = [];
     const events = [];
     for (const { id: roomId, week, deviceId } of rooms) {
@@ -117,34 +100,61 @@ export async function addHistory(context: Context, options: HistoryOptions) {
       const room = { orgId, roomId, active: true, graceMin, bookings: [], now, newId: randomUUID };
       for (const slot of slotsOf(week[weekday(date) - 1])) {
         const start = instantAt(date, slot.time, timezone);
-        if (start + 60 * MINUTE > clock.now()) continue;
+        if (start + 60 * MINUTE > until) continue;
         const { booking, log } = playOut(slot, start, room, random, Boolean(bookingsPerDay));
         bookings.push(bookingToRow(booking));
-        for (const { detail = {}, ...entry } of log) {
-          const fromTablet = entry.type !== 'auto_cancel';
-          const wasOffline = fromTablet && entry.type !== 'instant_book' && random() < 0.02;
+        for (const { type, at, bookingId, detail = {} } of log) {
+          const fromTablet = type !== 'auto_cancel';
+          const wasOffline = fromTablet && type !== 'instant_book' && random() < 0.02;
           events.push({
-            ...entry,
             id: randomUUID(),
+            type,
+            at,
+            bookingId,
             orgId,
             roomId,
             deviceId: fromTablet ? deviceId : null,
-            receivedAt: entry.at + (wasOffline ? 4 * MINUTE : 0),
+            receivedAt: at + (wasOffline ? 4 * MINUTE : 0),
             detail: JSON.stringify(detail),
           });
         }
       }
     }
-    await db.transaction().execute(async (trx) => {
-      for (const rows of batchesOf(bookings))
-        await trx.insertInto('bookings').values(rows).execute();
-      for (const rows of batchesOf(events))
-        await trx.insertInto('room_events').values(rows).execute();
-    });
-    made.bookings += bookings.length;
-    made.events += events.length;
+    yield { bookings, events };
   }
-  await orderRebuild(db, orgId);
+}
+
+/**
+ * Gives every room of the organisation a made-up past, with its log and summaries. With
+ * `bookingsPerDay` it ends yesterday, and otherwise with the last hour that is over.
+ */
+export async function addHistory(context: Context, options: HistoryOptions) {
+  const { db, clock } = context;
+  const [orgId] = await organisationIds(db);
+  const org = await loadOrganisation(db, orgId);
+  const rooms = (await db.selectFrom('rooms').select(['id', 'name']).orderBy('name').execute()).map(
+    (room) => ({ ...room, deviceId: randomUUID() }),
+  );
+  // Tablets that have since been unpaired, so that the log has names for them.
+  const tablets = rooms.map(({ deviceId: id, name }) => ({
+    id,
+    orgId,
+    label: `${name} door`,
+    deviceSecretHash: id,
+  }));
+  const made = { bookings: 0, events: 0 };
+  await db.transaction().execute(async (trx) => {
+    await insertMany(trx, 'devices', tablets);
+    await withoutIndexes(trx, ['bookings', 'room_events'], async () => {
+      for (const { bookings, events } of madeUpDays(org, rooms, clock.now(), options)) {
+        await insertMany(trx, 'bookings', bookings);
+        await insertMany(trx, 'room_events', events);
+        made.bookings += bookings.length;
+        made.events += events.length;
+      }
+    });
+    await orderRebuild(trx, orgId);
+  });
   await finishRebuild(context, orgId);
   return made;
 }
