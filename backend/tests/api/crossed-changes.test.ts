@@ -93,7 +93,7 @@ test('a meeting moved while the groupware was out of reach is no no-show, howeve
   ]);
 });
 
-test('the Rooms tab says when a release waits for a second tablet that went quiet', async () => {
+test('the Rooms tab and Use now say when a release waits for a second tablet that went quiet', async () => {
   const site = await birch();
   site.clock.set(at('09:55'));
   await (await site.pairTablet(site.room.id)).poll();
@@ -101,6 +101,10 @@ test('the Rooms tab says when a release waits for a second tablet that went quie
   expect((await site.admin.ok.get('/rooms')).rooms).toMatchObject([
     { cannotRelease: 'tablet_offline' },
   ]);
+  expect(await site.tablet.act('instant_book', { end: at('10:45') })).toMatchObject({
+    status: 409,
+    body: { code: 'overlap', message: expect.stringMatching(/^Not released yet/) },
+  });
 });
 
 test('a series whose dates share one id is released once, and says why it cannot be written', async () => {

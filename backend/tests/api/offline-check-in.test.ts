@@ -33,6 +33,15 @@ describe('a check-in made offline', () => {
     expect(site.groupware.all()).toMatchObject([{ status: 'confirmed' }]);
   });
 
+  test('gives way to a booking of the released slot that was not yet imported', async () => {
+    const site = await birch();
+    await site.liveAt('10:10');
+    const rival = site.groupware.put({ start: at('10:15'), end: at('11:00') });
+    expect(await site.sendAt('10:16', 'check_in', { tapped: '10:02' })).toBe(200);
+    expect(site.groupware.all()).toEqual([{ ...site.record, status: 'cancelled' }, rival]);
+    expect((await site.storedEvents()).at(-1).type).toBe('clash');
+  });
+
   test('stands when the room went out of service afterwards', async () => {
     const site = await birch();
     await site.admin.ok.patch(`/rooms/${site.room.id}`, { active: false });

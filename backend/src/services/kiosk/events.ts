@@ -3,10 +3,10 @@ import {
   decideDoorEvent,
   isRefusal,
   MINUTE,
-  REFUSALS,
+  refuse,
   SECOND,
   type DoorEvent,
-  type RefusalCode,
+  type Refusal,
 } from '@doorplate/core';
 import type { Context } from '../../context';
 import { prepared } from '../../db/prepared';
@@ -20,9 +20,11 @@ import type { Tablet } from './tablets';
 
 const FRESH_IMPORT_WAIT = 2 * SECOND;
 const FORCED_IMPORT_WAIT = 6 * SECOND;
+// A check-in this fresh is not worth a query: nobody can have booked a released slot since.
+const JUST_TAPPED = 5 * SECOND;
 
-const refusal = (code: RefusalCode) =>
-  new RequestError(code === 'overlap' ? 409 : 422, code, REFUSALS[code]);
+const refusal = ({ refused, message }: Refusal) =>
+  new RequestError(refused === 'overlap' ? 409 : 422, refused, message);
 
 const readLogged = prepared((db, { id }: { id: string }) =>
   db.selectFrom('room_events').select(['roomId', 'type']).where('id', '=', id),
@@ -31,7 +33,7 @@ const readLogged = prepared((db, { id }: { id: string }) =>
 async function isRepeat({ trx, room }: LockedRoom, event: DoorEvent): Promise<boolean> {
   const [logged] = await readLogged(trx, { id: event.id });
   if (logged && (logged.roomId !== room.id || logged.type !== event.type))
-    throw refusal('id_taken');
+    throw refusal(refuse('id_taken'));
   return logged !== undefined;
 }
 
@@ -74,11 +76,18 @@ export async function syncForTablet(context: Context, tablet: Tablet) {
   return currentSnapshot(context, tablet);
 }
 
+/** Whether the event would take time that the calendar offers to others. */
+async function claimsFreeTime({ db, clock }: Context, { roomId }: Tablet, event: DoorEvent) {
+  if (event.type !== 'check_in') return event.type === 'instant_book' || event.type === 'extend';
+  if (clock.now() - event.at < JUST_TAPPED) return false;
+  return (await findBooking(db, roomId, event.bookingId))?.state === 'auto_cancelled';
+}
+
 /** Returns the new snapshot. */
 export async function recordDoorEvent(context: Context, tablet: Tablet, event: DoorEvent) {
   noteContact(context, tablet);
-  if (event.type === 'instant_book' || event.type === 'extend') {
-    // Groupware does not check a direct write for overlap, so the freshest bookings must decide.
+  // Groupware does not check a direct write for overlap, so the freshest bookings must decide.
+  if (await claimsFreeTime(context, tablet, event)) {
     await importWithin(context, tablet, FRESH_IMPORT_WAIT);
   }
 
@@ -86,7 +95,7 @@ export async function recordDoorEvent(context: Context, tablet: Tablet, event: D
     if (await isRepeat(locked, event)) return;
     const bookings = await bookingsAround(locked, event);
     const changes = decideDoorEvent(event, factsOf(locked, bookings));
-    if (isRefusal(changes)) throw refusal(changes.refused);
+    if (isRefusal(changes)) throw refusal(changes);
     if (await isOvertaken(locked, tablet, event)) return;
     const log = changes.log.map((entry) => ({ deviceId: tablet.id, ...entry }));
     await locked.save({ ...changes, log }, bookings);
