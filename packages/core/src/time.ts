@@ -1,9 +1,7 @@
 import dayjs from 'dayjs';
-import timezone from 'dayjs/plugin/timezone.js';
 import utc from 'dayjs/plugin/utc.js';
 
 dayjs.extend(utc);
-dayjs.extend(timezone);
 
 // Instants are epoch milliseconds. Dates are 'YYYY-MM-DD' and times of day 'HH:MM', in a named zone.
 export const SECOND = 1000;
@@ -24,37 +22,86 @@ export const ceilToMinute = (instant: number): number => Math.ceil(instant / MIN
 export const lengthInMinutes = ({ start, end }: Interval): number =>
   Math.round((end - start) / MINUTE);
 
-const KNOWN_ZONES_LIMIT = 500;
-const wallFormats = new Map<string, Intl.DateTimeFormat>();
+// dayjs's own conversions are slow, and depend on the host's zone and on the season they are run in.
 
-// dayjs's own instant-to-zone conversion is slow, and an hour off when the host's zone changes.
-function wallFormat(zone: string): Intl.DateTimeFormat {
-  let format = wallFormats.get(zone);
-  if (!format) {
-    format = new Intl.DateTimeFormat('en-US', {
-      timeZone: zone,
+interface KnownZone {
+  format: Intl.DateTimeFormat;
+  /** At the start of each UTC day that was asked for. */
+  offsets: Map<number, number>;
+}
+
+const KNOWN_ZONES_LIMIT = 500;
+const KNOWN_OFFSETS_LIMIT = 5000;
+const knownZones = new Map<string, KnownZone>();
+
+function knownZone(name: string): KnownZone {
+  let zone = knownZones.get(name);
+  if (!zone) {
+    const format = new Intl.DateTimeFormat('en-US', {
+      timeZone: name,
       hourCycle: 'h23',
       year: 'numeric',
       month: '2-digit',
       day: '2-digit',
       hour: '2-digit',
       minute: '2-digit',
+      second: '2-digit',
     });
     // A zone's name can be typed in any case, and each format is heavy.
-    if (wallFormats.size >= KNOWN_ZONES_LIMIT) wallFormats.clear();
-    wallFormats.set(zone, format);
+    if (knownZones.size >= KNOWN_ZONES_LIMIT) knownZones.clear();
+    knownZones.set(name, (zone = { format, offsets: new Map() }));
   }
-  return format;
+  return zone;
 }
 
 export function isTimeZone(name: string): boolean {
   try {
     // Newer engines also take a bare offset, which has no summer time.
-    return /^[a-z]/i.test(name) && Boolean(wallFormat(name));
+    return /^[a-z]/i.test(name) && Boolean(knownZone(name));
   } catch {
     return false;
   }
 }
+
+function measureOffset(instant: number, { format }: KnownZone): number {
+  const [, day, , hour, minute, second] = format.format(instant).split(/\D+/).map(Number);
+  const wall = new Date(instant);
+  const isSameDate = day === wall.getUTCDate();
+  const offset = wall.setUTCHours(hour!, minute, second) - instant;
+  return isSameDate ? offset : offset - Math.sign(offset) * DAY;
+}
+
+function offsetAtMidnight(day: number, zone: KnownZone): number {
+  let offset = zone.offsets.get(day);
+  if (offset === undefined) {
+    if (zone.offsets.size >= KNOWN_OFFSETS_LIMIT) zone.offsets.clear();
+    zone.offsets.set(day, (offset = measureOffset(day * DAY, zone)));
+  }
+  return offset;
+}
+
+/** How far the zone's clocks are ahead of UTC. They never change twice in a day. */
+function offsetAt(instant: number, name: string): number {
+  const zone = knownZone(name);
+  const day = Math.floor(instant / DAY);
+  const offset = offsetAtMidnight(day, zone);
+  return offset === offsetAtMidnight(day + 1, zone) ? offset : measureOffset(instant, zone);
+}
+
+const padded = (value: number, digits = 2) => String(value).padStart(digits, '0');
+
+/** Days from 1 January 1970 to the date. */
+export const dayNumber = (date: string): number => Date.parse(date) / DAY;
+
+export function dateOfDay(day: number): string {
+  const date = new Date(day * DAY);
+  return `${padded(date.getUTCFullYear(), 4)}-${padded(date.getUTCMonth() + 1)}-${padded(date.getUTCDate())}`;
+}
+
+export const addDays = (date: string, days: number): string => dateOfDay(dayNumber(date) + days);
+
+/** 1 is Monday, 7 is Sunday. */
+export const weekday = (date: string): number => new Date(date).getUTCDay() || 7;
 
 export interface WallTime {
   date: string;
@@ -63,43 +110,34 @@ export interface WallTime {
 }
 
 export function wallTime(instant: number, zone: string): WallTime {
-  const [month, day, year, hour, minute] = wallFormat(zone).format(instant).split(/\D+/);
-  return { date: `${year}-${month}-${day}`, hour: Number(hour), minute: Number(minute) };
+  const wall = instant + offsetAt(instant, zone);
+  const day = Math.floor(wall / DAY);
+  const minutes = Math.floor((wall - day * DAY) / MINUTE);
+  return { date: dateOfDay(day), hour: Math.floor(minutes / 60), minute: minutes % 60 };
 }
 
 export const localDate = (instant: number, zone: string): string => wallTime(instant, zone).date;
 
-/** Days from 1 January 1970 to the date. */
-export const dayNumber = (date: string): number => Date.parse(date) / DAY;
-
-export const addDays = (date: string, days: number): string =>
-  new Date(Date.parse(date) + days * DAY).toISOString().slice(0, 10);
-
-/** 1 is Monday, 7 is Sunday. */
-export const weekday = (date: string): number => new Date(date).getUTCDay() || 7;
-
-const KNOWN_INSTANTS_LIMIT = 20_000;
-const knownInstants = new Map<string, number>();
-
-/** The instant at which clocks in the zone show this time. '24:00' is the end of the date. */
-export function instantAt(date: string, time: string, zone: string): number {
-  if (time === '24:00') return instantAt(addDays(date, 1), '00:00', zone);
-  const key = `${date} ${time} ${zone}`;
-  let instant = knownInstants.get(key);
-  if (instant === undefined) {
-    if (knownInstants.size >= KNOWN_INSTANTS_LIMIT) knownInstants.clear();
-    instant = dayjs.tz(`${date} ${time}`, zone).valueOf();
-    knownInstants.set(key, instant);
-  }
-  return instant;
+/**
+ * The instant at which clocks in the zone show this time: the first, if they show it twice. A time
+ * that they skip is read as if they had not changed yet. '24:00' is the end of the day.
+ */
+export function instantOnDay(day: number, time: string, zone: string): number {
+  const wall = day * DAY + Number(time.slice(0, -3)) * HOUR + Number(time.slice(-2)) * MINUTE;
+  const [before, after] = [offsetAt(wall - DAY, zone), offsetAt(wall + DAY, zone)];
+  if (before === after || offsetAt(wall - before, zone) === before) return wall - before;
+  return wall - (offsetAt(wall - after, zone) === after ? after : before);
 }
+
+export const instantAt = (date: string, time: string, zone: string): number =>
+  instantOnDay(dayNumber(date), time, zone);
 
 export const startOfDate = (date: string, zone: string): number => instantAt(date, '00:00', zone);
 
 /** From the start of `first` to the end of `last`. */
 export const dateSpan = (first: string, last: string, zone: string): Interval => ({
   start: startOfDate(first, zone),
-  end: startOfDate(addDays(last, 1), zone),
+  end: instantAt(last, '24:00', zone),
 });
 
 /** Whole local days around the instant's own. */
@@ -116,9 +154,8 @@ export interface ClockStyle {
 /** '14:05' or '2:05 PM'. */
 export function formatTime(instant: number, style: ClockStyle): string {
   const { hour, minute } = wallTime(instant, style.timezone);
-  const minutes = String(minute).padStart(2, '0');
-  if (style.clockHours === 24) return `${String(hour).padStart(2, '0')}:${minutes}`;
-  return `${hour % 12 || 12}:${minutes} ${hour < 12 ? 'AM' : 'PM'}`;
+  if (style.clockHours === 24) return `${padded(hour)}:${padded(minute)}`;
+  return `${hour % 12 || 12}:${padded(minute)} ${hour < 12 ? 'AM' : 'PM'}`;
 }
 
 export const formatTimeRange = ({ start, end }: Interval, style: ClockStyle): string =>

@@ -11,7 +11,32 @@ describe.each(['UTC', 'America/New_York', 'Europe/Berlin', 'Australia/Lord_Howe'
       vi.resetModules();
       time = await import('../src/time');
     });
-    afterEach(() => vi.unstubAllEnvs());
+    afterEach(() => {
+      vi.unstubAllEnvs();
+      vi.useRealTimers();
+    });
+
+    test.each(['2027-01-15', '2027-07-15'])('asked on %s, of a time that comes twice', (today) => {
+      vi.setSystemTime(today);
+      const at = (...wall) => iso(time.instantAt(...wall));
+      expect(at('2027-11-07', '00:00', 'America/Havana')).toBe('2027-11-07T04:00:00.000Z');
+      expect(at('2027-10-31', '00:00', 'Atlantic/Azores')).toBe('2027-10-31T00:00:00.000Z');
+      expect(at('2027-10-31', '02:30', 'Europe/Berlin')).toBe('2027-10-31T00:30:00.000Z');
+    });
+
+    test.each(['Europe/Berlin', 'America/Havana', 'Australia/Lord_Howe', 'Pacific/Apia'])(
+      'the clocks of %s read as Intl has them',
+      (timeZone) => {
+        const style = { timeZone, dateStyle: 'short', timeStyle: 'short' };
+        const format = new Intl.DateTimeFormat('sv', style);
+        const misread = [];
+        for (let at = Date.parse('2011-01-01'); at < Date.parse('2012-01-09'); at += 7_654_321) {
+          const clock = time.formatTime(at, { timezone: timeZone, clockHours: 24 });
+          if (`${time.localDate(at, timeZone)} ${clock}` !== format.format(at)) misread.push(at);
+        }
+        expect(misread).toEqual([]);
+      },
+    );
 
     test.each([
       ['2026-03-29', 'Europe/Berlin', 23],
@@ -30,6 +55,8 @@ describe.each(['UTC', 'America/New_York', 'Europe/Berlin', 'Australia/Lord_Howe'
       'Europe/London',
       'America/New_York',
       'America/Santiago',
+      'America/Havana',
+      'Atlantic/Azores',
       'Asia/Kathmandu',
       'Pacific/Kiritimati',
     ])('every day of a year in %s starts where the day before ends', (zone) => {

@@ -1,5 +1,5 @@
 import type { OrganisationSettings } from '../schemas/organisation';
-import { addDays, DAY, instantAt, weekday, type Interval } from '../time';
+import { dateOfDay, DAY, instantOnDay, weekday, type Interval } from '../time';
 
 export const WORKING_TIME_SETTINGS = ['timezone', 'workStart', 'workEnd', 'workDays'] as const;
 export type WorkingTimeSettings = Pick<
@@ -40,13 +40,15 @@ export class WorkingTime {
     const known = this.#days.get(number);
     if (known) return known;
     const { timezone, workStart, workEnd, workDays } = this.settings;
-    const date = addDays('1970-01-01', number);
-    const at = (time: string) => instantAt(date, time, timezone);
+    const date = dateOfDay(number);
+    const at = (time: string) => instantOnDay(number, time, timezone);
     const start = at('00:00');
-    const work = workDays.includes(weekday(date))
-      ? { start: at(workStart), end: Math.max(at(workStart), at(workEnd)) }
-      : { start, end: start };
+    const work = { start, end: start };
     const day = { number, date, weekday: weekday(date), start, end: at('24:00'), work };
+    if (workDays.includes(day.weekday)) {
+      work.start = at(workStart);
+      work.end = Math.max(work.start, at(workEnd));
+    }
     this.#days.set(number, day);
     return day;
   }
