@@ -5,6 +5,7 @@ import type { Database } from './db/tables';
 import { Background } from './lib/background';
 import type { Clock } from './lib/clock';
 import { Secrets } from './lib/secrets';
+import { Turns } from './lib/turns';
 import { CalendarState } from './services/calendar/state';
 import type { ProviderOptions } from './services/calendar/providers';
 import { writeBack } from './services/calendar/write-queue';
@@ -26,6 +27,8 @@ export interface Context {
   presence: PresenceLog;
   tabletLookups: ReturnType<typeof tabletLookups>;
   doorViews: DoorViews;
+  /** By room. */
+  deliveries: Turns;
   calendar: CalendarState;
   onWritesQueued: (roomId: string) => void;
 }
@@ -66,6 +69,7 @@ export async function openContext(options: ContextOptions): Promise<Context> {
     presence: new PresenceLog(db),
     tabletLookups: tabletLookups(db),
     doorViews,
+    deliveries: new Turns(),
     calendar: new CalendarState({ cloud, signal: background.signal }),
     onWritesQueued: (roomId) => background.start(() => writeBack(context, roomId)),
   };

@@ -1,9 +1,17 @@
-import type { Booking, Room } from '@doorplate/core';
+import { doorBooking, type Booking, type DoorBooking, type Room } from '@doorplate/core';
 import type { Flag, Row } from './tables';
 
 export const flag = (value: boolean): Flag => (value ? 1 : 0);
 
 export const roomFromRow = (row: Row<'rooms'>): Room => ({ ...row, active: row.active === 1 });
+
+export const DOOR_FIELDS = doorBooking.keyof().options;
+
+export const doorBookingFromRow = (row: Pick<Row<'bookings'>, keyof DoorBooking>): DoorBooking => ({
+  ...row,
+  isPrivate: row.isPrivate === 1,
+  allDay: row.allDay === 1,
+});
 
 export const bookingFromRow = (row: Row<'bookings'>): Booking => ({
   ...row,

@@ -6,14 +6,16 @@ import {
   HOUR,
   instantChoices,
   type Band,
-  type Booking,
   type FreeRoom,
+  type Interval,
   type LiveRoom,
   type TabletPresence,
 } from '@doorplate/core';
 import { sql } from 'kysely';
+import { setImmediate } from 'node:timers/promises';
 import type { Context } from '../context';
-import { batchesOf, bookingFromRow, roomFromRow } from '../db/rows';
+import { isAmong, prepared } from '../db/prepared';
+import { batchesOf, DOOR_FIELDS, doorBookingFromRow, roomFromRow } from '../db/rows';
 import type { Row } from '../db/tables';
 import { isOnline } from './kiosk/presence';
 import type { Tablet } from './kiosk/tablets';
@@ -21,23 +23,34 @@ import { loadOrganisation, type LinkedOrganisation } from './organisations';
 import { byName, selectRooms } from './rooms';
 import { scheduleOf } from './schedule';
 
+const readDoorBookings = prepared((db, wanted: Interval & { roomIds: string[] }) =>
+  db
+    .selectFrom('bookings')
+    .select(['roomId', ...DOOR_FIELDS])
+    .where(isAmong(db, 'roomId', wanted.roomIds))
+    .where('end', '>', wanted.start)
+    .where('start', '<', wanted.end),
+);
+
 async function withBands({ db, clock }: Context, org: LinkedOrganisation, rooms: Row<'rooms'>[]) {
   const now = clock.now();
-  const bookingsByRoom = new Map(rooms.map(({ id }): [string, Booking[]] => [id, []]));
-  for (const roomIds of batchesOf([...bookingsByRoom.keys()])) {
-    const rows = await db
-      .selectFrom('bookings')
-      .selectAll()
-      .where('roomId', 'in', roomIds)
-      .where('end', '>', now)
-      .where('start', '<', daysAround(now, org.timezone).end + HOUR)
-      .execute();
-    for (const row of rows) bookingsByRoom.get(row.roomId)?.push(bookingFromRow(row));
+  const end = daysAround(now, org.timezone).end + HOUR;
+  const bands: { room: Row<'rooms'>; band: Band }[] = [];
+  for (const batch of batchesOf(rooms)) {
+    // Tablets are answered in between.
+    if (bands.length > 0) await setImmediate();
+    const rows = await readDoorBookings(db, {
+      roomIds: batch.map(({ id }) => id),
+      start: now,
+      end,
+    });
+    const rowsByRoom = groupBy(rows, ({ roomId }) => [roomId]);
+    for (const room of batch) {
+      const bookings = (rowsByRoom.get(room.id) ?? []).map(doorBookingFromRow);
+      bands.push({ room, band: bandAt(scheduleOf({ room, org, now }, bookings), now) });
+    }
   }
-  return rooms.map((room): { room: Row<'rooms'>; band: Band } => ({
-    room,
-    band: bandAt(scheduleOf({ room, org, now }, bookingsByRoom.get(room.id) ?? []), now),
-  }));
+  return bands;
 }
 
 export async function listLiveRooms(context: Context, orgId: string): Promise<LiveRoom[]> {
@@ -65,11 +78,11 @@ export async function listLiveRooms(context: Context, orgId: string): Promise<Li
     return offline.length === own.length || offline.some(isAwaited) ? 'tablet_offline' : null;
   };
   return rooms.map(({ room, band: { state, current, next } }) => ({
-    ...roomFromRow(room),
     state,
     current,
     next,
     cannotRelease: whyNoRelease(room, current),
+    ...roomFromRow(room),
   }));
 }
 

@@ -50,7 +50,7 @@ export async function changeRoom<T>(
   let doorChanged = false;
   let writesQueued = false;
 
-  const { result, ...after } = await context.db.transaction().execute(async (trx) => {
+  const commit: Promise<T> = context.db.transaction().execute(async (trx) => {
     const [room] = await lockRoom(trx, { roomId });
     if (!room) throw notFound('room');
     const org = await loadOrganisation(trx, room.orgId);
@@ -74,10 +74,11 @@ export async function changeRoom<T>(
     };
     const result = await work(locked);
     if (doorChanged) await setVersion(trx, { roomId, version: ++room.version });
-    return { result, room, org };
+    if (!roomChanged) context.doorViews.advance(locked, [...saved.values()], commit);
+    return result;
   });
 
-  if (!roomChanged) context.doorViews.advance(after, [...saved.values()]);
+  const result = await commit;
   if (doorChanged) announce(context, roomId);
   if (writesQueued) context.onWritesQueued(roomId);
   return result;

@@ -3,6 +3,7 @@ import {
   daysAround,
   localDate,
   type Booking,
+  type DoorBooking,
   type Interval,
   type RoomFacts,
   type Schedule,
@@ -54,15 +55,15 @@ export function validUntil(at: RoomAt): number {
   return hasCalendar(at) ? Math.min(span.end, at.room.importedUntil ?? span.start) : span.end;
 }
 
-export function scheduleOf(at: RoomAt, bookings: Booking[]): Schedule {
+export function scheduleOf(at: RoomAt, bookings: DoorBooking[]): Schedule {
   const { room, org } = at;
   return {
     validUntil: validUntil(at),
     room: { ...room, active: room.active === 1 },
     settings: {
-      ...org,
       graceMin: room.graceMin ?? org.defaultGraceMin,
       alarmLeadMin: room.alarmLeadMin ?? org.defaultAlarmLeadMin,
+      ...org,
     },
     bookings,
   };

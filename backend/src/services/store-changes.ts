@@ -1,19 +1,10 @@
-import {
-  blocksRoom,
-  doorBooking,
-  groupBy,
-  type Booking,
-  type DoorBooking,
-  type RoomChanges,
-} from '@doorplate/core';
+import { blocksRoom, groupBy, type Booking, type RoomChanges } from '@doorplate/core';
 import type { Insertable } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { prepared } from '../db/prepared';
-import { batchesOf, bookingToRow } from '../db/rows';
+import { batchesOf, bookingToRow, DOOR_FIELDS } from '../db/rows';
 import type { Row, Tables } from '../db/tables';
 import type { LockedRoom } from './room-transaction';
-
-const DOOR_FIELDS = Object.keys(doorBooking.shape) as (keyof DoorBooking)[];
 
 const looksDifferent = (before: Booking | undefined, after: Booking) =>
   DOOR_FIELDS.some((field) => before?.[field] !== after[field]);

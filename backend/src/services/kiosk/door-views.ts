@@ -46,18 +46,21 @@ export class DoorViews {
   async of(roomId: string, revision: number): Promise<DoorView> {
     const latest = this.#latest.get(roomId);
     if (latest && latest.revision >= revision) {
-      const view = await latest.view;
+      const view = await latest.view.catch(() => null);
       const now = this.clock.now();
-      if (view.builtAt <= now && now < view.expiresAt) return view;
+      if (view && view.builtAt <= now && now < view.expiresAt) return view;
     }
     return this.#keep(roomId, revision, this.#read(roomId));
   }
 
-  /** After a transaction that changed only bookings. It saves reading the others again. */
-  advance({ room, org }: Omit<RoomAt, 'now'>, saved: readonly Booking[]): void {
+  /**
+   * For a transaction that changes only bookings, so that the others need not be read again. Call it
+   * before the commit, since a tablet can see the new revision before this process hears back.
+   */
+  advance({ room, org }: RoomAt, saved: readonly Booking[], commit: Promise<unknown>): void {
     const latest = this.#latest.get(room.id);
     if (latest?.revision !== room.revision - 1) return;
-    const advanced = latest.view.then((view) =>
+    const advanced = Promise.all([latest.view, commit]).then(([view]) =>
       withBookings({ ...view, version: doorVersion({ room, org, now: view.builtAt }) }, saved),
     );
     void this.#keep(room.id, room.revision, advanced);
