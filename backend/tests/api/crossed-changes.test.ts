@@ -45,6 +45,15 @@ test('a reinstated meeting blocks the room, although no read ever saw it release
   expect(await site.liveAt('10:12')).toMatchObject([{ state: 'scheduled' }]);
 });
 
+test('an instant booking that was given back blocks the room again if it is reinstated', async () => {
+  const site = await birch();
+  const { body } = await site.tablet.act('instant_book', { end: at('09:30') });
+  await site.sendAt('09:00', 'check_out', { bookingId: body.bookings[0].id });
+  const hold = site.groupware.all().find(({ status }) => status === 'cancelled');
+  site.groupware.put({ ...hold, status: 'confirmed' });
+  expect(await site.liveAt('09:05')).toMatchObject([{ end: at('09:30') }, { id: site.bookingId }]);
+});
+
 test('a lost reply starts no grace period, also beside a tablet that is long dead', async () => {
   const site = await siteWithBirch();
   const [tablet] = [await site.pairTablet(site.room.id), await site.pairTablet(site.room.id)];

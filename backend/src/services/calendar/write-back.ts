@@ -75,11 +75,11 @@ const withdrawNoShow = (attempt: WriteAttempt) =>
     };
   });
 
-/** The release was undone before it reached the calendar, so the meeting needs no new hold. */
-const keepOriginalEntry = (attempt: WriteAttempt, { externalId, end }: CalendarEntry) =>
+/** From here on the booking stands for this entry, like any imported one, and awaits no hold. */
+const adoptEntry = (attempt: WriteAttempt, { externalId, end }: CalendarEntry) =>
   amend(attempt, (booking) => {
-    const original = { externalId, inCalendar: true, holdKey: null, releasedExternalId: null };
-    return { bookings: [{ ...booking, ...original, calendarEnd: end }] };
+    const adopted = { externalId, inCalendar: true, holdKey: null, releasedExternalId: null };
+    return { bookings: [{ ...booking, ...adopted, calendarEnd: end }] };
   });
 
 /** A crash after this point must not make the entry's absence look like the organiser's doing. */
@@ -110,12 +110,15 @@ async function release(attempt: WriteAttempt): Promise<void> {
   const booking = (await findBooking(context.db, write.roomId, write.bookingId)) ?? attempt.booking;
   const isOurs = write.holdKey !== null;
   if (!isOurs && booking.releasedExternalId === entry.externalId) {
-    return sameSecond(entry.start, write.start) ? keepOriginalEntry(attempt, entry) : undefined;
+    // The release was undone before it reached the calendar, so the meeting needs no new hold.
+    return sameSecond(entry.start, write.start) ? adoptEntry(attempt, entry) : undefined;
   }
   if (!isSameSlot(booking, entry)) return withdrawNoShow(attempt);
   // It had left the calendar, so the organiser has put it back.
-  if (!isOurs && !booking.inCalendar) return;
+  if (booking.holdKey === null && !booking.inCalendar) return;
   if (context.clock.now() >= write.end) return;
+  // A hold that shows up again after this was put back by somebody, and is not just late.
+  if (isOurs && booking.holdKey !== null) await adoptEntry(attempt, entry);
   const reason = RELEASE_REASONS[booking.state === 'cancelled' ? 'givenBack' : 'noShow'];
   await send(attempt, () => writer.release(calendar, entry, { reason, isOurs }));
 }
