@@ -1,3 +1,4 @@
+import pLimit, { type LimitFunction } from 'p-limit';
 import { EVERY_ROOM, PostgresCluster, soleProcess, type Cluster } from './db/cluster';
 import { openDatabase, type DatabaseLocation } from './db/connection';
 import { migrate } from './db/migrate';
@@ -14,6 +15,9 @@ import { PresenceLog } from './services/kiosk/presence';
 import { RoomWatchers } from './services/kiosk/room-watchers';
 import { tabletLookups } from './services/kiosk/tablets';
 
+// Fewer than PostgreSQL's pool holds, so that a wave of releases keeps no check-in waiting.
+const REVIEWS_AT_ONCE = 7;
+
 /** Everything that services share. Each takes it as its first argument. */
 export interface Context {
   db: Database;
@@ -29,6 +33,7 @@ export interface Context {
   doorViews: DoorViews;
   /** By room. */
   deliveries: Turns;
+  reviewSlots: LimitFunction;
   calendar: CalendarState;
   onWritesQueued: (roomId: string) => void;
 }
@@ -70,6 +75,7 @@ export async function openContext(options: ContextOptions): Promise<Context> {
     tabletLookups: tabletLookups(db),
     doorViews,
     deliveries: new Turns(),
+    reviewSlots: pLimit(REVIEWS_AT_ONCE),
     calendar: new CalendarState({ cloud, signal: background.signal }),
     onWritesQueued: (roomId) => background.start(() => writeBack(context, roomId)),
   };

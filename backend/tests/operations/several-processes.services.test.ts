@@ -1,7 +1,8 @@
 import { MINUTE } from '@doorplate/core';
 import { randomUUID } from 'node:crypto';
 import pg from 'pg';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
+import { PostgresCluster } from '../../src/db/cluster';
 import { MIGRATIONS } from '../../src/db/migrate';
 import { apiClient, iso } from '../support/api-client';
 import {
@@ -59,6 +60,18 @@ test('a change through one process wakes a tablet on another', async () => {
   const { room, serverTime } = await poll;
   expect(room.name).toBe('Renamed');
   expect(Date.parse(serverTime) - waitsFrom, 'it ended before its 20 s').toBeLessThan(19_000);
+});
+
+test('hundreds of changes at once all reach the other process', async () => {
+  const { DATABASE_URL } = await freshSettings('PostgreSQL');
+  const heard = new Set();
+  const listener = new PostgresCluster(DATABASE_URL, 1, (roomId) => heard.add(roomId));
+  const sender = new PostgresCluster(DATABASE_URL, 1, () => {});
+  onTestFinished(() => Promise.all([listener.close(), sender.close()]).then(() => {}));
+  await listener.join();
+  const roomIds = Array.from({ length: 500 }, () => randomUUID());
+  await Promise.all(roomIds.map((roomId) => sender.announce(roomId)));
+  await eventually(async () => expect(roomIds.filter((roomId) => !heard.has(roomId))).toEqual([]));
 });
 
 test('of bookings that race through two processes, one wins and is written once', async () => {

@@ -34,7 +34,7 @@ function deliver(
   { roomId, roomRevision }: Tablet,
   heard: { askedAt: number | null; awakeSince: number; replaces?: number },
 ): Promise<DoorView> {
-  const { db, clock, presence, cluster, doorViews, deliveries } = context;
+  const { db, clock, presence, cluster, doorViews, deliveries, reviewSlots } = context;
   // In turn, or a room's tablets would each open a transaction for the same change.
   return deliveries.take(roomId, async () => {
     const view = await doorViews.of(roomId, roomRevision);
@@ -49,9 +49,11 @@ function deliver(
     // The room's other tablet may ask another process, which must know that this one has asked.
     const mayRelease = possible.some(({ state }) => state === 'auto_cancelled');
     if (mayRelease && cluster.mayHaveOthers) await presence.flush();
-    const due = dueWith(await presence.tablets(db, 'roomId', roomId));
-    if (due.length === 0) return view;
-    return doorViews.of(roomId, await reviewRoom(context, roomId, due, heard));
+    return reviewSlots(async () => {
+      const due = dueWith(await presence.tablets(db, 'roomId', roomId));
+      if (due.length === 0) return view;
+      return doorViews.of(roomId, await reviewRoom(context, roomId, due, heard));
+    });
   });
 }
 
