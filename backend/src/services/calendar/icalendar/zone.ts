@@ -11,30 +11,12 @@ export const UTC: Zone = () => 0;
 const EARLIEST = Date.UTC(1900, 0);
 const LATEST = Date.UTC(9999, 0);
 
-function offsetAt(instant: number, name: string): number {
-  const at = floorToMinute(Math.min(Math.max(instant, EARLIEST), LATEST));
-  const { date, hour, minute } = wallTime(at, name);
-  return Date.parse(date) + hour * HOUR + minute * MINUTE - at;
-}
-
-const KNOWN_OFFSETS_LIMIT = 20_000;
-const knownOffsets = new Map<string, number>();
-
-function offsetOnDay(day: number, name: string): number {
-  const key = `${day} ${name}`;
-  if (knownOffsets.size >= KNOWN_OFFSETS_LIMIT) knownOffsets.clear();
-  const offset = knownOffsets.get(key) ?? offsetAt(day * DAY, name);
-  knownOffsets.set(key, offset);
-  return offset;
-}
-
-/** Asking Intl is the slow part of reading a calendar, and most days keep one offset. */
 export const namedZone =
   (name: string): Zone =>
   (instant) => {
-    const day = Math.floor(instant / DAY);
-    const offset = offsetOnDay(day, name);
-    return offset === offsetOnDay(day + 1, name) ? offset : offsetAt(instant, name);
+    const at = floorToMinute(Math.min(Math.max(instant, EARLIEST), LATEST));
+    const { date, hour, minute } = wallTime(at, name);
+    return Date.parse(date) + hour * HOUR + minute * MINUTE - at;
   };
 
 export const toWall = (instant: number, zone: Zone): number => instant + zone(instant);

@@ -1,8 +1,8 @@
 import {
-  daysAround,
   HOUR,
   instant,
   isoTime,
+  localDate,
   type CalendarEntry,
   type Interval,
 } from '@doorplate/core';
@@ -63,7 +63,8 @@ const blockingRecord = z.compile(
 );
 
 const coversWholeDays = ({ start, end }: Interval, zone: string) =>
-  end - start >= 23 * HOUR && [start, end].every((edge) => daysAround(edge, zone).start === edge);
+  end - start >= 23 * HOUR &&
+  [start, end].every((edge) => localDate(edge - 1, zone) !== localDate(edge, zone));
 
 const plainId = (id: string) => id.normalize('NFKC').trim().toLowerCase();
 const isSameId = (a: string, b: string) => a === b || plainId(a) === plainId(b);
