@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { useWarmSheets } from '@/hooks/use-warm-sheets';
 import { Acknowledgement } from './acknowledgement';
 import { WithOrganisation } from './organisation';
 
@@ -55,6 +56,7 @@ function TabStrip({ state, navigation, insets }: BottomTabBarProps) {
 }
 
 export function AdminTabs() {
+  useWarmSheets();
   return (
     <WithOrganisation>
       <Tabs tabBar={(props) => <TabStrip {...props} />} screenOptions={{ headerShown: false }}>

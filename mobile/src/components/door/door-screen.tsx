@@ -2,6 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RunningDoor, useDoorState, useRunningDoor } from '@/hooks/door/use-door';
+import { useWarmSheets } from '@/hooks/use-warm-sheets';
 import { isOffline } from '@/stores/door/door-view';
 import { ThemeScope } from '@/theme';
 import { Interlude } from './interlude';
@@ -25,6 +26,7 @@ function CurrentScreen() {
 
 export function DoorScreen() {
   const door = useRunningDoor();
+  useWarmSheets();
   const { top, right, bottom, left } = useSafeAreaInsets();
   return (
     <ThemeScope scheme="dark">

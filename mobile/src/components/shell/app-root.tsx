@@ -1,7 +1,6 @@
 import { Stack } from 'expo-router/stack';
 import { StatusBar } from 'expo-status-bar';
-import { Platform } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Platform, View } from 'react-native';
 import { useInstallation } from '@/stores/installation';
 import { ThemeScope, useColours } from '@/theme';
 
@@ -16,7 +15,7 @@ export function AppRoot() {
   const { known, address } = useInstallation();
   const options = useStackOptions();
   return (
-    <GestureHandlerRootView style={{ flex: 1, ...options.contentStyle }}>
+    <View style={{ flex: 1, ...options.contentStyle }}>
       <ThemeScope>
         <StatusBar style="auto" />
         {known && (
@@ -29,6 +28,6 @@ export function AppRoot() {
           </Stack>
         )}
       </ThemeScope>
-    </GestureHandlerRootView>
+    </View>
   );
 }

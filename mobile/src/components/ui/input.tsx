@@ -1,6 +1,5 @@
-import { BottomSheetTextInput, useBottomSheetInternal } from '@gorhom/bottom-sheet';
-import type { Ref } from 'react';
-import { Platform, TextInput, type TextInputProps } from 'react-native';
+import { createContext, useContext, type Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
 import { useColours } from '@/theme';
 import { radii } from '@/theme/tokens';
 
@@ -10,15 +9,13 @@ export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
-/** The bare box. Inside a native sheet it lifts the sheet above the keyboard. */
+/** A native sheet swaps in a box that lifts it above the keyboard. */
+export const InputKind = createContext({ Box: TextInput });
+
+/** The bare box. */
 export function Input({ label, invalid, style, ...rest }: InputProps) {
   const colours = useColours();
-  const inSheet = useBottomSheetInternal(true) !== null;
-  // The sheet's own input throws on the web.
-  const Box =
-    inSheet && Platform.OS !== 'web'
-      ? (BottomSheetTextInput as unknown as typeof TextInput)
-      : TextInput;
+  const { Box } = useContext(InputKind);
   return (
     <Box
       aria-label={label}

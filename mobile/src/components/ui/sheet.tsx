@@ -1,14 +1,18 @@
+// A bare import runs at once on the web, which `useWarmSheets` relies on.
+import '@gorhom/bottom-sheet';
 import BottomSheet, {
   BottomSheetScrollView,
+  BottomSheetTextInput,
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { Modal, Platform, useWindowDimensions, View } from 'react-native';
+import { Modal, Platform, TextInput, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ThemeScope, useColours } from '@/theme';
 import { durations, radii } from '@/theme/tokens';
+import { InputKind } from './input';
 import { Backdrop, Footer, Header, SheetParts } from './sheet-parts';
 
 const SLIDE = { duration: durations.sheet, easing: Easing.out(Easing.cubic) };
@@ -20,6 +24,11 @@ const onWeb = Platform.OS === 'web';
 const frame: object = onWeb
   ? { tabIndex: -1, style: { flex: 1, overflow: 'clip', outlineStyle: 'none' } }
   : { style: { flex: 1 } };
+
+// The sheet's own input throws on the web.
+const inputKind = {
+  Box: onWeb ? TextInput : (BottomSheetTextInput as unknown as typeof TextInput),
+};
 
 interface SheetProps {
   title: string;
@@ -102,7 +111,7 @@ export function Sheet({
                   className={`gap-4 pt-2 ${large ? 'px-7' : 'px-5'}`}
                   style={{ paddingBottom: 24 + (footer ? footerHeight : insets.bottom) }}
                 >
-                  {children}
+                  <InputKind value={inputKind}>{children}</InputKind>
                 </View>
               </BottomSheetScrollView>
             </BottomSheet>

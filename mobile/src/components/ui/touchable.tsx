@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Platform, Pressable, type PressableProps, type ViewStyle } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useReducedMotion } from '@/hooks/use-reduced-motion';
 import { durations } from '@/theme/tokens';
 
 const eased = Platform.select<object>({
