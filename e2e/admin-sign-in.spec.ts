@@ -117,6 +117,31 @@ test('a sign-in lasts for the tab, and a 401 returns to sign-in', async ({
   await expect(card(page, 'Birch')).toBeVisible();
 });
 
+test.describe('a sign-in that ends during an edit', () => {
+  test.beforeEach(async ({ page, site }) => {
+    await openTab(page, site, 'Rooms');
+    await tap(page, 'Add room');
+    await fill(page, { Name: 'Cedar', Capacity: '4' });
+    await site.client(await storedToken(page)).ok.post('/auth/logout');
+    await expect(page.getByText('What you entered is kept')).toBeVisible();
+  });
+
+  test('is renewed in the sheet, and the edit is then saved', async ({ page }) => {
+    expect(await storedToken(page)).toBeNull();
+    await signIn(page);
+    await expect(field(page, 'Name')).toHaveValue('Cedar');
+    await save(page);
+    await expect(card(page, 'Cedar')).toBeVisible();
+  });
+
+  test('returns to sign-in once the edit is discarded', async ({ page, site }) => {
+    await tap(page, 'Close');
+    await tap(page, 'Discard');
+    await expect(page).toHaveURL(`${site.url}/admin/sign-in`);
+    await expect(card(page, 'Birch')).toHaveCount(0);
+  });
+});
+
 test('Sign out ends the sign-in on the server', async ({ page, site }) => {
   await openTab(page, site, 'Settings');
   const client = site.client(await storedToken(page));

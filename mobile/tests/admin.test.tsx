@@ -1,4 +1,4 @@
-import { fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import {
   AdminLayout,
   AdminStart,
@@ -91,6 +91,20 @@ test('a stored sign-in that the server has ended returns to sign-in', async () =
   launch();
   await screen.findByText('Your sign-in has ended. Sign in again.');
   expect(await adminToken.read()).toBeNull();
+});
+
+test('a sign-in that ends during an edit is renewed in the sheet, which keeps what was typed', async () => {
+  await adminToken.write('good');
+  launch();
+  await press('Add room');
+  fireEvent.changeText(await screen.findByLabelText('Name'), 'Birch');
+  fireEvent.changeText(screen.getByLabelText('Capacity'), '8');
+  act(() => useSignIn.setState({ token: 'revoked' }));
+  await press('Save');
+  fireEvent.changeText(await screen.findByLabelText('E-mail'), 'admin@example.com');
+  fireEvent.changeText(screen.getByLabelText('Password'), 'correct horse');
+  await press('Sign in');
+  expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Birch');
 });
 
 test('a sheet asks before it drops what was typed', async () => {

@@ -13,7 +13,7 @@ import { useQuery } from '@tanstack/react-query';
 import { adminHttp } from '@/services/admin-http';
 import { queryClient, thenRefresh } from '@/services/query-client';
 import { http } from '@/services/server';
-import { forgetSignIn, keepSignIn } from '@/stores/sign-in';
+import { forgetSignIn, keepSignIn, showsTabs, useSignIn } from '@/stores/sign-in';
 
 export const useSetupStatus = () =>
   useQuery({
@@ -24,8 +24,10 @@ export const useSetupStatus = () =>
 
 async function enter(path: string, body: SetupRequest | SignInRequest) {
   const { token } = await http.json(path, signInReply, { method: 'POST', body });
-  queryClient.removeQueries();
+  const resumesEdit = showsTabs(useSignIn.getState());
+  if (!resumesEdit) queryClient.removeQueries();
   await keepSignIn(token);
+  if (resumesEdit) void queryClient.invalidateQueries();
 }
 
 export const setUp = (request: SetupRequest) => enter('/auth/setup', request);

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type DefaultValues, type FieldValues, type Path } from 'react-hook-form';
 import type { z } from 'zod';
+import { isSignedOut } from '@/services/admin-http';
 import { ServerRefusal } from '@/services/http';
 
 interface Options<Values extends FieldValues, Saved> {
@@ -25,6 +26,8 @@ export function useSavingForm<Values extends FieldValues, Saved>({
     try {
       await save(saved);
     } catch (error) {
+      // The sign-in form says so, in this one's place.
+      if (isSignedOut(error)) return;
       const { message } = error as Error;
       const field = error instanceof ServerRefusal ? (error.field as Path<Values>) : undefined;
       const isOurs = field !== undefined && form.getValues(field) !== undefined;

@@ -3,14 +3,16 @@ import { forgetSignIn, useSignIn } from '@/stores/sign-in';
 import { ServerRefusal, type Call } from './http';
 import { http } from './server';
 
+export const isSignedOut = (error: unknown): boolean =>
+  error instanceof ServerRefusal && error.code === 'signed_out';
+
 async function signed<Reply>(send: (token: string | null) => Promise<Reply>): Promise<Reply> {
   const { token } = useSignIn.getState();
   try {
     return await send(token);
   } catch (error) {
-    const ended = error instanceof ServerRefusal && error.code === 'signed_out';
     // A late answer to an older sign-in must not end the present one.
-    if (ended && token && token === useSignIn.getState().token)
+    if (isSignedOut(error) && token && token === useSignIn.getState().token)
       await forgetSignIn({ expired: true });
     throw error;
   }

@@ -7,9 +7,20 @@ interface SignIn {
   token: string | null;
   /** The server ended the last sign-in, not the administrator. */
   expired: boolean;
+  /** A form is open with changes in it. */
+  unsaved: boolean;
 }
 
-export const useSignIn = create<SignIn>(() => ({ known: false, token: null, expired: false }));
+export const useSignIn = create<SignIn>(() => ({
+  known: false,
+  token: null,
+  expired: false,
+  unsaved: false,
+}));
+
+/** The tabs outlast a sign-in that ends during an edit, and the form asks for a new one. */
+export const showsTabs = ({ token, expired, unsaved }: SignIn): boolean =>
+  token !== null || (expired && unsaved);
 
 export async function restoreSignIn(): Promise<void> {
   const token = await adminToken.read().catch(() => null);

@@ -4,7 +4,7 @@ import { Stack } from 'expo-router/stack';
 import { useEffect } from 'react';
 import { useStackOptions } from '@/components/shell/app-root';
 import { queryClient } from '@/services/query-client';
-import { restoreSignIn, useSignIn } from '@/stores/sign-in';
+import { restoreSignIn, showsTabs, useSignIn } from '@/stores/sign-in';
 
 export function AdminStart() {
   const signedIn = useSignIn(({ token }) => token !== null);
@@ -12,17 +12,18 @@ export function AdminStart() {
 }
 
 export function AdminLayout() {
-  const { known, token } = useSignIn();
+  const known = useSignIn((state) => state.known);
+  const admitted = useSignIn(showsTabs);
   const options = useStackOptions();
   useEffect(() => void restoreSignIn(), []);
   if (!known) return null;
   return (
     <QueryClientProvider client={queryClient}>
       <Stack screenOptions={options}>
-        <Stack.Protected guard={token !== null}>
+        <Stack.Protected guard={admitted}>
           <Stack.Screen name="(tabs)" />
         </Stack.Protected>
-        <Stack.Protected guard={token === null}>
+        <Stack.Protected guard={!admitted}>
           <Stack.Screen name="sign-in" />
           <Stack.Screen name="setup" />
         </Stack.Protected>

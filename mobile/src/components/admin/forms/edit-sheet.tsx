@@ -1,9 +1,11 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { Platform } from 'react-native';
 import { Question } from '@/components/ui/question';
 import { Sheet } from '@/components/ui/sheet';
 import type { SavingForm } from '@/hooks/use-saving-form';
+import { useUnsavedGuard } from '@/hooks/use-unsaved-guard';
+import { useSignIn } from '@/stores/sign-in';
+import { SignInForm } from '../account/sign-in-form';
 import { FormFrame, SubmitButton } from './form-frame';
 
 /** A step that takes the form's place in the sheet, while the form keeps what was typed. */
@@ -22,16 +24,6 @@ interface Props<Values extends FieldValues, Saved> {
   children: ReactNode;
 }
 
-/** Has the browser ask before a reload or a closed tab. */
-function useUnloadQuestion(dirty: boolean) {
-  useEffect(() => {
-    if (!dirty || Platform.OS !== 'web') return;
-    const ask = (event: Event) => event.preventDefault();
-    window.addEventListener('beforeunload', ask);
-    return () => window.removeEventListener('beforeunload', ask);
-  }, [dirty]);
-}
-
 /** A form in a sheet, which asks before it drops what was typed. */
 export function EditSheet<Values extends FieldValues, Saved>({
   title,
@@ -42,7 +34,9 @@ export function EditSheet<Values extends FieldValues, Saved>({
   children,
 }: Props<Values, Saved>) {
   const [leaving, setLeaving] = useState(false);
-  useUnloadQuestion(form.dirty);
+  useUnsavedGuard(form.dirty);
+  const expired = useSignIn((state) => state.expired);
+  const leave = () => setLeaving(true);
   const stay = () => setLeaving(false);
   const discard: Detour = {
     title: 'Discard changes?',
@@ -57,12 +51,13 @@ export function EditSheet<Values extends FieldValues, Saved>({
       />
     ),
   };
-  const step = leaving ? discard : detour;
+  const signInAgain: Detour = { title: 'Sign in again', onBack: leave, content: <SignInForm /> };
+  const step = leaving ? discard : expired ? signInAgain : detour;
   return (
     <Sheet
       title={step?.title ?? title}
       onClose={onClose}
-      onCloseAttempt={step?.onBack ?? (form.dirty ? () => setLeaving(true) : undefined)}
+      onCloseAttempt={step?.onBack ?? (form.dirty ? leave : undefined)}
       footer={!step && <SubmitButton of={form} label={saveLabel} />}
     >
       {step?.content ?? <FormFrame of={form}>{children}</FormFrame>}
