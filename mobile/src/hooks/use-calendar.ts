@@ -1,16 +1,18 @@
 import {
+  addedRooms,
   calendarStatus,
   DAY,
   groupwareRoomList,
   MINUTE,
-  previewQuery,
   previewReply,
+  previewRequest,
   type CalendarLink,
+  type PreviewRequest,
 } from '@doorplate/core';
 import { useQuery } from '@tanstack/react-query';
 import { adminHttp } from '@/services/admin-http';
 import type { Call } from '@/services/http';
-import { LONG_TIMEOUT_MS, thenRefresh } from '@/services/query-client';
+import { LONG_TIMEOUT_MS, refreshLists, thenRefresh } from '@/services/query-client';
 import { liveInterval } from './use-rooms';
 
 const timeoutMs = LONG_TIMEOUT_MS;
@@ -36,8 +38,16 @@ export const linkCalendar = (body: CalendarLink) => change('/calendar', { method
 export const unlinkCalendar = () => change('/calendar', { method: 'DELETE' });
 export const syncCalendar = () => change('/calendar/sync', { method: 'POST' });
 
-export function previewWeek(resourceId: string) {
+/** Waits for the new rooms' first import, until which they would show as unavailable. */
+export async function addGroupwareRooms() {
+  const added = await adminHttp.json('/calendar/rooms', addedRooms, { method: 'POST', timeoutMs });
+  // The rooms are there even if this fails, and the server goes on importing them.
+  if (added.rooms.length > 0) await syncCalendar().catch(refreshLists);
+  return added;
+}
+
+export function previewWeek(calendar: Omit<PreviewRequest, 'from' | 'to'>) {
   const from = Date.now();
-  const query = previewQuery.encode({ resourceId, from, to: from + 7 * DAY });
-  return adminHttp.json('/calendar/preview', previewReply, { query, timeoutMs });
+  const body = previewRequest.encode({ ...calendar, from, to: from + 7 * DAY });
+  return adminHttp.json('/calendar/preview', previewReply, { method: 'POST', body, timeoutMs });
 }

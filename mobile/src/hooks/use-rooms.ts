@@ -1,12 +1,4 @@
-import {
-  addedRooms,
-  device,
-  doneReply,
-  liveRoomList,
-  room,
-  SECOND,
-  type NewRoom,
-} from '@doorplate/core';
+import { device, doneReply, liveRoomList, room, SECOND, type NewRoom } from '@doorplate/core';
 import { useQuery } from '@tanstack/react-query';
 import { adminHttp } from '@/services/admin-http';
 import { LONG_TIMEOUT_MS, thenRefresh } from '@/services/query-client';
@@ -36,11 +28,3 @@ export const deleteRoom = (id: string) =>
 
 export const pairTablet = (roomId: string, body: { code: string }) =>
   thenRefresh(adminHttp.json(`/rooms/${roomId}/pair`, device, { method: 'POST', body }));
-
-export const addGroupwareRooms = () =>
-  thenRefresh(
-    adminHttp.json('/calendar/rooms', addedRooms, {
-      method: 'POST',
-      timeoutMs: LONG_TIMEOUT_MS,
-    }),
-  );

@@ -24,7 +24,13 @@ export function CalendarFields({ clock, onChoose }: { clock: ClockStyle; onChoos
     Object.values(getValues('calendarSignIn')).some(Boolean),
   );
   const preview = useMutation({ mutationFn: previewWeek });
-  const previewed = preview.variables === resourceId;
+  const previewed = preview.variables?.resourceId === resourceId;
+
+  function showPreview() {
+    const typed = getValues('calendarSignIn');
+    const isComplete = typed.username.trim() !== '' && typed.password !== '';
+    preview.mutate({ resourceId, calendarSignIn: isComplete ? typed : undefined });
+  }
 
   return (
     <>
@@ -47,7 +53,7 @@ export function CalendarFields({ clock, onChoose }: { clock: ClockStyle; onChoos
             <Chip
               icon={Eye}
               label={preview.isPending ? 'Reading…' : 'Preview bookings'}
-              onPress={() => preview.mutate(resourceId)}
+              onPress={showPreview}
             />
           )}
           {provider === 'caldav' && !ownSignIn && (
@@ -70,7 +76,7 @@ export function CalendarFields({ clock, onChoose }: { clock: ClockStyle; onChoos
             name="calendarSignIn.password"
             label="Room’s password"
             kind="newPassword"
-            hint="Leave it empty to keep the saved one. A preview uses it once the room is saved."
+            hint="Leave it empty to keep the saved one."
           />
         </>
       )}

@@ -1,5 +1,5 @@
 import type { LiveRoom } from '@doorplate/core';
-import { useIsFocused } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
@@ -46,6 +46,11 @@ export function RoomsScreen() {
                 message="Give it a name and a capacity, then pair the tablet that hangs by its door."
               >
                 {addRoom}
+                <Button
+                  kind="quiet"
+                  label="Or add them from your calendar"
+                  onPress={() => router.navigate('/admin/settings')}
+                />
               </EmptyState>
             )
           }
