@@ -104,3 +104,25 @@ test('two tablets ring at the same moment, and the alarm is logged once', async 
   expect([tablet.rings, second.rings]).toEqual(Array(2).fill([Date.parse(at('10:55'))]));
   expect(await logged()).toEqual(['check_in', 'alarm_fired']);
 });
+
+test('a tablet that wakes late counts down to the deadline of one that was awake', async () => {
+  const { tablet, addTablet, passTo } = await bookedWorld();
+  await passTo('10:05');
+  const second = await addTablet();
+  await passTo('10:06');
+  const deadlines = [tablet, second].map((each) => each.band().current.checkInDeadline);
+  expect(deadlines).toEqual(Array(2).fill(Date.parse(at('10:10'))));
+});
+
+test.each([1, 4])('a clock set %i min forward does not ring the alarm early', async (leap) => {
+  const { tablet, passTo } = await bookedWorld();
+  await passTo('10:00');
+  await tablet.checkIn();
+  await passTo('10:54:10');
+  tablet.clockError = leap * MINUTE;
+  await passTo('10:54:11');
+  await passTo('10:54:59');
+  expect(tablet.rings).toEqual([]);
+  await passTo('10:55');
+  expect(tablet.rings).toEqual([Date.parse(at('10:55'))]);
+});

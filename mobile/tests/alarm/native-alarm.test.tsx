@@ -139,6 +139,26 @@ test('opened by a tap on its notification it adds no sound, and rings again afte
   expect(system.sounds).toEqual(['notification', 'app']);
 });
 
+test('opened after its notification was swiped away, it adds no sound', async () => {
+  const { id } = await meetingInUse();
+  await setAppState('background');
+  await sleepUntil(at('10:56'));
+  system.shown.delete(id);
+  await setAppState('active');
+  await pass(500);
+  expect(overlay()).not.toBeNull();
+  expect(system.sounds).toEqual(['notification']);
+});
+
+test('it sounds on waking if the system has held its notification back', async () => {
+  await meetingInUse();
+  await setAppState('background');
+  jest.setSystemTime(at('10:56'));
+  await setAppState('active');
+  await pass(500);
+  expect(system.sounds).toEqual(['app']);
+});
+
 test('an app still running in the background leaves the sound to the notification', async () => {
   await meetingInUse();
   await setAppState('background');

@@ -5,6 +5,8 @@ import { useSoundStatus } from '@/stores/door/sound-status';
 import type { AlarmDevice } from './alarm-device';
 import { CHIMES } from './chimes';
 import {
+  cancelAllNotifications,
+  cancelNotification,
   forgetShown,
   prepareNotifications,
   scheduleNotification,
@@ -33,7 +35,7 @@ export function createAlarm(onDue: () => void): AlarmDevice {
 
   function cancel(bookingId: string) {
     timers.cancel(bookingId);
-    inTurn(() => Notifications.cancelScheduledNotificationAsync(bookingId));
+    inTurn(() => cancelNotification(bookingId));
   }
 
   return {
@@ -41,7 +43,7 @@ export function createAlarm(onDue: () => void): AlarmDevice {
 
     cancelAll() {
       timers.cancelAll();
-      inTurn(Notifications.cancelAllScheduledNotificationsAsync);
+      inTurn(cancelAllNotifications);
     },
 
     schedule(bookingId, at, notice) {
@@ -58,11 +60,13 @@ export function createAlarm(onDue: () => void): AlarmDevice {
       const leftToSystem =
         AppState.currentState === 'background' && !useSoundStatus.getState().notificationsRefused;
       if (leftToSystem) return timers.cancel(bookingId);
+      // Asked outside the line of calls, which an unanswered permission dialog holds up. The cancel
+      // waits for the answer, since a cancelled notification would pass for a delivered one.
+      const wasShown = wasShownBySystem(bookingId).catch(() => false);
+      inTurn(() => wasShown);
       cancel(bookingId);
       if (volume === 'off') return;
-      // Outside the line of calls, which an unanswered permission dialog holds up.
-      wasShownBySystem(bookingId)
-        .catch(() => false)
+      wasShown
         .then((hasSounded) => (hasSounded ? undefined : playChime(volume)))
         .catch(console.error);
     },

@@ -15,6 +15,8 @@ interface PollFacts {
   awakeSince(): number;
   isClockChecked(): boolean;
   canSound(): boolean;
+  /** A poll that began after the last probe has been answered, or a poll has failed. */
+  onOutcome(): void;
 }
 
 export function startPolling(
@@ -24,8 +26,10 @@ export function startPolling(
 ) {
   let failures = 0;
   let mayWait = false;
+  let probes = 0;
   let told: string | undefined;
   let vouched = false;
+  let knownAwakeSince: number | undefined;
   const standing = () => [facts.isWanted(), facts.isClockChecked(), facts.canSound()].join();
 
   const loop = startLoop(ports, async (woken) => {
@@ -41,10 +45,12 @@ export function startPolling(
     const wait = snapshot && mayWait && facts.isClockChecked() ? LONGEST_WAIT_SECONDS : 0;
     const held = wait * SECOND;
     const sentAt = clock.now();
+    const probesBefore = probes;
+    const awakeSince = facts.awakeSince();
     const query = {
       ...(snapshot && { since: snapshot.version, wait }),
       ...(!vouched && { pending: 1 }),
-      awakeSince: new Date(facts.awakeSince()).toISOString(),
+      awakeSince: new Date(awakeSince).toISOString(),
       appVersion: ports.appVersion,
       canSound: facts.canSound() ? 1 : 0,
     };
@@ -55,19 +61,24 @@ export function startPolling(
 
     if (answer.kind === 'ok') {
       failures = 0;
-      mayWait = true;
+      knownAwakeSince = awakeSince;
+      // A reply to an earlier question does not answer a probe.
+      mayWait = probes === probesBefore;
+      if (mayWait) facts.onOutcome();
       const tookNoTime = held > 0 && Math.abs(clock.now() - sentAt) < SHORTEST_ROUND;
       return tookNoTime ? SHORTEST_ROUND : 0;
     }
     if (woken.aborted) return 0;
     mayWait = false;
     link.markUnreachable(Math.min(clock.now(), sentAt + held));
+    facts.onOutcome();
     return backoff(++failures);
   });
 
   return {
     /** Asks at once, without waiting for a change, to learn whether the server is there. */
     probe() {
+      probes++;
       mayWait = false;
       loop.wake();
     },
@@ -77,6 +88,8 @@ export function startPolling(
       told = undefined;
       loop.wake();
     },
+    /** Whether the server's deadlines already allow for when this door woke. */
+    hasToldOfWaking: () => knownAwakeSince === facts.awakeSince(),
     stop: loop.stop,
   };
 }

@@ -1,9 +1,10 @@
 import { doneReply, freeRoomList, SECOND, snapshot, type FreeRoom } from '@doorplate/core';
 import type { DoorState } from '@/stores/door/door-store';
-import { isInService, viewAt } from '@/stores/door/door-view';
+import { isInService, isOffline, viewAt, type DoorView } from '@/stores/door/door-view';
 import type { AlarmDevice } from '../alarm/alarm-device';
 import { loadAlarmKeeper } from '../alarm/alarm-keeper';
 import { startQueue } from './action-queue';
+import { createClockDoubt } from './clock-doubt';
 import type { DoorContext } from './context';
 import { startPolling } from './poll';
 import { loadPresence } from './presence';
@@ -39,6 +40,7 @@ export async function startRoomSession(
   const queue = startQueue(context, link, () => poll.probe());
   await queue.load();
 
+  const doubt = createClockDoubt(context.ports.clock);
   const poll = startPolling(context, link, {
     prepare: () => queue.load().then(refresh),
     // A hidden door goes quiet, so that the server sees it as off, unless it has an alarm to keep.
@@ -54,25 +56,41 @@ export async function startRoomSession(
     awakeSince: presence.awakeSince,
     isClockChecked: presence.isConfirmed,
     canSound: alarm.canSound,
+    onOutcome() {
+      doubt.settle();
+      refresh();
+    },
   });
   const taps = createTaps(context, { link, queue, presence, refresh, probe: poll.probe });
 
   let stopped = false;
   let shown = '';
 
+  // The server knows whether another tablet of the room was awake earlier.
+  const graceStart = () => (poll.hasToldOfWaking() ? 0 : presence.awakeSince());
+
+  /** An alarm waits for the server's word on a clock that has leapt, so that it is never early. */
+  function reviewAlarms({ schedule }: DoorView, now: number) {
+    if (doubt.hasLeapt() && alarms.isArmed() && !isOffline(store.getState())) {
+      doubt.raise();
+      poll.probe();
+    }
+    if (!doubt.lasts()) alarms.review(schedule, now);
+  }
+
   function refresh() {
     if (stopped) return;
     const now = clock.now();
     const state = store.getState();
-    const awakeSince = presence.awakeSince();
+    const awakeSince = graceStart();
     let view = viewAt(state, awakeSince, now);
     presence.note(isUsable({ ...state, view }));
-    if (presence.awakeSince() !== awakeSince) view = viewAt(state, presence.awakeSince(), now);
+    if (graceStart() !== awakeSince) view = viewAt(state, graceStart(), now);
 
     const looks = JSON.stringify(view);
     store.setState({ now, view: looks === shown ? state.view : view });
     shown = looks;
-    if (view) alarms.review(view.schedule, now);
+    if (view) reviewAlarms(view, now);
     poll.update();
   }
 

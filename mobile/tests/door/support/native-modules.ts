@@ -29,7 +29,7 @@ export async function deliverNotifications() {
     system.scheduled.delete(id);
     const behaviour =
       AppState.currentState === 'active'
-        ? await system.handler.handleNotification()
+        ? await system.handler.handleNotification({ request: { identifier: id } })
         : { shouldPlaySound: true, shouldShowList: true };
     if (behaviour.shouldPlaySound && content.sound) system.sounds.push('notification');
     if (behaviour.shouldShowList) system.shown.add(id);
@@ -49,6 +49,7 @@ export const notifications = {
   scheduleNotificationAsync: async (request) => system.scheduled.set(request.identifier, request),
   cancelScheduledNotificationAsync: async (id) => system.scheduled.delete(id),
   cancelAllScheduledNotificationsAsync: async () => system.scheduled.clear(),
+  getAllScheduledNotificationsAsync: async () => [...system.scheduled.values()],
   dismissNotificationAsync: async (id) => system.shown.delete(id),
   getLastNotificationResponse: () =>
     system.tapped ? { notification: { request: { identifier: system.tapped } } } : null,

@@ -134,7 +134,8 @@ const ROUTES = {
 
 export const http = {
   async json(path, schema, call) {
-    if (!server.down && call.query?.since === server.version) await waitForChange(call);
+    const isHeld = call.query?.since === server.version && call.query.wait > 0;
+    if (!server.down && isHeld) await waitForChange(call);
     if (server.down || call.signal?.aborted) throw new NoAnswer();
     if (path.startsWith('/kiosk') && !server.paired) throw refusal(401, 'device_unknown');
     return schema.parse(ROUTES[path](call));
