@@ -23,3 +23,5 @@ jest.mock('expo-secure-store', () => {
 });
 // expo-router's test helpers swap this mock in, and it is too thin for the sheets.
 jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
+// The test renderer gives a view no native tag, and each sheet would warn of that.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
