@@ -31,7 +31,7 @@ export function NoticeToast() {
             size={size * 1.15}
             tone={done ? 'vacant' : 'busy'}
           />
-          <DoorText size={size} weight="600" tone="night" lines={3} className="shrink">
+          <DoorText size={size} weight="600" tone="night" lines={0} className="shrink">
             {notice.text}
           </DoorText>
         </View>

@@ -27,7 +27,7 @@ export function Page({ title, actions, maxWidth, scrolls = true, children }: Pro
       style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}
     >
       <View
-        className="min-h-[76px] flex-row flex-wrap items-center justify-between gap-3 pb-3 pt-5"
+        className="min-h-[76px] flex-row flex-wrap content-center items-center justify-between gap-3 pb-3 pt-5"
         style={column}
       >
         <Text role="heading" aria-level={1} variant="title">

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { useDoor } from '@/hooks/door/use-door';
+import { useSheetTap } from '@/hooks/door/use-sheet-tap';
 import { DoorButton } from '../door-button';
 import { DoorText } from '../door-text';
 import { bookingTimes, joinDetails } from '../wording';
@@ -7,7 +7,7 @@ import { DoorSheet, type RoomSheetProps } from './door-sheet';
 
 /** For a room that the calendar has given to several meetings at once. */
 export function CheckInSheet({ view: { band, schedule, minute }, onClose }: RoomSheetProps) {
-  const door = useDoor();
+  const tap = useSheetTap(onClose);
   return (
     <DoorSheet title="Which meeting is yours?" onClose={onClose}>
       {(held) =>
@@ -30,12 +30,7 @@ export function CheckInSheet({ view: { band, schedule, minute }, onClose }: Room
               fill="awaiting"
               ink="night"
               held={held}
-              onPress={() =>
-                door
-                  .room()
-                  ?.taps.checkIn(booking.id)
-                  .then((done) => done || onClose())
-              }
+              onPress={() => tap((taps) => taps.checkIn(booking.id))}
             />
           </View>
         ))

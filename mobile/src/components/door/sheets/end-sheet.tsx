@@ -1,11 +1,11 @@
 import { View } from 'react-native';
-import { useDoor } from '@/hooks/door/use-door';
+import { useSheetTap } from '@/hooks/door/use-sheet-tap';
 import { DoorButton } from '../door-button';
 import { DoorText } from '../door-text';
 import { DoorSheet, type RoomSheetProps } from './door-sheet';
 
 export function EndSheet({ view, onClose }: RoomSheetProps) {
-  const door = useDoor();
+  const tap = useSheetTap(onClose);
   const meeting = view.band.current;
   if (!meeting) return null;
   return (
@@ -27,12 +27,7 @@ export function EndSheet({ view, onClose }: RoomSheetProps) {
               label="End meeting"
               fill="busy"
               held={held}
-              onPress={() =>
-                door
-                  .room()
-                  ?.taps.endMeeting(meeting.id)
-                  .then((done) => done || onClose())
-              }
+              onPress={() => tap((taps) => taps.endMeeting(meeting.id))}
             />
           </View>
         </>

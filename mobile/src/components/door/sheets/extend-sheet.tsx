@@ -1,12 +1,13 @@
 import { formatTime } from '@doorplate/core';
-import { useDoor, useDoorState } from '@/hooks/door/use-door';
+import { useDoorState } from '@/hooks/door/use-door';
+import { useSheetTap } from '@/hooks/door/use-sheet-tap';
 import { isOffline } from '@/stores/door/door-view';
 import { DoorText } from '../door-text';
 import { ChoiceTiles } from './choice-tiles';
 import { DoorSheet, type RoomSheetProps } from './door-sheet';
 
 export function ExtendSheet({ view: { band, schedule, extensions }, onClose }: RoomSheetProps) {
-  const door = useDoor();
+  const tap = useSheetTap(onClose);
   const offline = useDoorState(isOffline);
   const meeting = band.current;
   if (!meeting) return null;
@@ -22,12 +23,7 @@ export function ExtendSheet({ view: { band, schedule, extensions }, onClose }: R
             choices={extensions}
             style={schedule.settings}
             held={held}
-            onChoose={({ end }) =>
-              door
-                .room()
-                ?.taps.extend(meeting.id, end)
-                .then((done) => done || onClose())
-            }
+            onChoose={({ end }) => tap((taps) => taps.extend(meeting.id, end))}
           />
           {offline && (
             <DoorText size={17} tone="warn" lines={0}>
