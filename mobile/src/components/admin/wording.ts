@@ -1,7 +1,5 @@
 import { formatDate, formatTime, localDate, type ClockStyle } from '@doorplate/core';
 
-export const counted = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
-
 /** 'today, 10:31' or '3 Mar 2027, 10:31'. */
 export function formatMoment(instant: number, now: number, clock: ClockStyle): string {
   const date = localDate(instant, clock.timezone);

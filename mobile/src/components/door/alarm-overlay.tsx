@@ -10,6 +10,7 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import ClockPlus from 'lucide-react-native/icons/clock-plus';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
+import { counted } from '@/components/ui/counted';
 import { Icon } from '@/components/ui/icon';
 import { useAnnouncement } from '@/hooks/door/use-announcement';
 import { useDoorLayout } from '@/hooks/door/use-door-layout';
@@ -18,7 +19,7 @@ import { useReducedMotion } from '@/hooks/use-reduced-motion';
 import type { DoorView } from '@/stores/door/door-view';
 import { DoorButton } from './door-button';
 import { DoorText } from './door-text';
-import { countOf, joinDetails, minutesUntil } from './wording';
+import { joinDetails, minutesUntil } from './wording';
 
 type Lines = [headline: string, detail: string, after: string];
 
@@ -40,11 +41,11 @@ function whatFollows({ end }: DoorBooking, { schedule, minute }: DoorView): stri
 function wordsFor(meeting: DoorBooking | undefined, view: DoorView): Lines {
   const { settings, room } = view.schedule;
   if (!meeting) {
-    const lead = countOf(settings.alarmLeadMin, 'minute');
+    const lead = counted(settings.alarmLeadMin, 'minute');
     return ['Test alarm', `It shows ${lead} before a meeting ends`, TEST_VOLUMES[room.alarmVolume]];
   }
   return [
-    `${countOf(minutesUntil(meeting.end, view.minute), 'minute')} left`,
+    `${counted(minutesUntil(meeting.end, view.minute), 'minute')} left`,
     `This meeting ends at ${formatTime(meeting.end, settings)}`,
     whatFollows(meeting, view),
   ];

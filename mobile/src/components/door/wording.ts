@@ -8,9 +8,7 @@ import {
   type ClockStyle,
   type DoorBooking,
 } from '@doorplate/core';
-
-export const countOf = (count: number, noun: string): string =>
-  `${count} ${noun}${count === 1 ? '' : 's'}`;
+import { counted } from '@/components/ui/counted';
 
 export const minutesUntil = (instant: number, now: number): number =>
   Math.max(0, Math.ceil((instant - now) / MINUTE));
@@ -24,7 +22,7 @@ export function shortDuration(minutes: number): string {
 /** '35 minutes' or '2 hours 5 minutes'. */
 export function longDuration(minutes: number): string {
   const hours = Math.floor(minutes / 60);
-  const parts = [hours && countOf(hours, 'hour'), minutes % 60 && countOf(minutes % 60, 'minute')];
+  const parts = [hours && counted(hours, 'hour'), minutes % 60 && counted(minutes % 60, 'minute')];
   return parts.filter(Boolean).join(' ');
 }
 

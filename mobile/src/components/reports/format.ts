@@ -1,5 +1,6 @@
 import { formatDate } from '@doorplate/core';
 import type { DateRange } from '@doorplate/core/usage';
+import { counted } from '@/components/ui/counted';
 
 /** Stands for a ratio with nothing under it. */
 const NONE = '–';
@@ -23,8 +24,7 @@ export const inHours = (minutes: number) =>
 
 export const duration = (value: number) => (value < 60 ? minutes(value) : `${inHours(value)} h`);
 
-export const amount = (count: number, noun: string) =>
-  `${whole(count)} ${noun}${Math.round(count) === 1 ? '' : 's'}`;
+export const amount = (count: number, noun: string) => counted(Math.round(count), noun);
 
 /** '3 Feb – 4 Mar 2027'. */
 export function formatRange({ from, to }: DateRange): string {

@@ -3,6 +3,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { counted } from '@/components/ui/counted';
 import { Notice } from '@/components/ui/notice';
 import { useDoor, useDoorState } from '@/hooks/door/use-door';
 import { devicePorts } from '@/services/door/device-ports';
@@ -11,7 +12,7 @@ import { isOffline, type DoorView } from '@/stores/door/door-view';
 import { useSoundStatus } from '@/stores/door/sound-status';
 import { DoorButton } from '../door-button';
 import { DoorText } from '../door-text';
-import { countOf, dayAndTime, joinDetails } from '../wording';
+import { dayAndTime, joinDetails } from '../wording';
 import { UnpairQuestion } from './unpair-question';
 
 function Facts({ view: { minute, schedule } }: { view: DoorView }) {
@@ -22,7 +23,7 @@ function Facts({ view: { minute, schedule } }: { view: DoorView }) {
     Server: serverAddress(),
     'Last sync': joinDetails(when(state.lastSyncAt), isOffline(state) ? 'offline' : ''),
     'Calendar read': when(state.calendarSyncedAt),
-    Queue: state.queue.length > 0 ? `${countOf(state.queue.length, 'action')} waiting` : 'Empty',
+    Queue: state.queue.length > 0 ? `${counted(state.queue.length, 'action')} waiting` : 'Empty',
     'App version': devicePorts.appVersion,
   };
   return (

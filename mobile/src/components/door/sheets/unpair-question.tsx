@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import { counted } from '@/components/ui/counted';
 import { Notice } from '@/components/ui/notice';
 import { useDoor, useDoorState } from '@/hooks/door/use-door';
 import { useSettled } from '@/hooks/door/use-settled';
 import { DoorButton } from '../door-button';
 import { DoorText } from '../door-text';
-import { countOf } from '../wording';
 
 export function UnpairQuestion({ onCancel }: { onCancel: () => void }) {
   const door = useDoor();
@@ -26,7 +26,7 @@ export function UnpairQuestion({ onCancel }: { onCancel: () => void }) {
       </DoorText>
       {queued > 0 && (
         <Notice mood="warn">
-          {`The server has not received ${countOf(queued, 'action')} made here. Unpairing now would lose ${queued === 1 ? 'it' : 'them'}.`}
+          {`The server has not received ${counted(queued, 'action')} made here. Unpairing now would lose ${queued === 1 ? 'it' : 'them'}.`}
         </Notice>
       )}
       {anyway && (
