@@ -184,6 +184,20 @@ test('a rebuild that was cut off is finished by the next report, in any process'
   expect(after).toMatchObject({ usedMinutes, bookings, outsideHoursMinutes: usedMinutes });
 });
 
+test('a rebuild misses no booking where one step ends among those that end together', async () => {
+  const site = await siteWithBirch();
+  const end = at('12:00', '2027-03-09');
+  for (let index = 0; index < 900; index++) {
+    const start = at('10:00', index === 899 ? '2027-03-05' : '2027-03-09');
+    site.groupware.put({ subject: `Meeting ${index}`, start, end });
+  }
+  await site.sync();
+  site.clock.set(at('09:00', '2027-03-10'));
+  await site.admin.ok.patch('/settings', { workStart: '08:00' });
+  const week = { from: '2027-03-04', to: '2027-03-10' };
+  expect(await totalsOf(site, week)).toMatchObject({ unmonitored: 900 });
+});
+
 describe.each(['/reports', '/reports.csv', '/room-events', '/room-events.csv'])('%s', (path) => {
   test('says what is wrong with a range or a room, and needs a sign-in', async () => {
     const { admin, client } = await emptyOrganisation();

@@ -1,7 +1,10 @@
-import { formatTime, localDate } from '@doorplate/core';
+import { formatTime, localDate, type Organisation } from '@doorplate/core';
 import {
   usageFigures,
+  type DayUsage,
   type LoggedEvent,
+  type LogPage,
+  type RoomUsage,
   type UsageExportQuery,
   type UsageReport,
 } from '@doorplate/core/usage';
@@ -11,7 +14,7 @@ import { batchesOf } from '../../db/rows';
 import type { Database } from '../../db/tables';
 import { readLogPage, type LogScope } from './log';
 
-const ROWS_AT_ONCE = 80;
+const ROWS_AT_ONCE = 300;
 
 const FOR_SPREADSHEETS: Options = {
   record_delimiter: 'windows',
@@ -21,44 +24,55 @@ const FOR_SPREADSHEETS: Options = {
   cast: { number: (value) => String(Number(value.toFixed(4))), boolean: String },
 };
 
-async function* csvOf(columns: string[], batches: Iterable<object[]> | AsyncIterable<object[]>) {
+/** Each column's name, and how to take it from a row. */
+type Columns<Row> = Record<string, (row: Row) => unknown>;
+
+async function* csvOf<Row>(columns: Columns<Row>, batches: Iterable<Row[]> | AsyncIterable<Row[]>) {
   // Without the byte order mark, Excel reads UTF-8 as the system's own encoding.
-  yield stringify([columns], { ...FOR_SPREADSHEETS, bom: true });
+  yield stringify([Object.keys(columns)], { ...FOR_SPREADSHEETS, bom: true });
+  const cells = Object.values(columns);
   for await (const rows of batches) {
-    yield stringify(rows, { ...FOR_SPREADSHEETS, columns });
+    const records = rows.map((row) => cells.map((cell) => cell(row)));
+    yield stringify(records, FOR_SPREADSHEETS);
     await setImmediate();
   }
 }
 
+const fields = <Row>(...names: (keyof Row & string)[]): Columns<Row> =>
+  Object.fromEntries(names.map((name) => [name, (row: Row) => row[name]]));
+
 export function usageCsv({ rooms, days }: UsageReport, by: UsageExportQuery['by']) {
-  const figures = Object.keys(usageFigures.shape);
+  const figures = usageFigures.keyof().options;
   return by === 'day'
-    ? csvOf(['date', ...figures], batchesOf(days))
-    : csvOf(['name', 'capacity', ...figures, 'roomId'], batchesOf(rooms));
+    ? csvOf(fields<DayUsage>('date', ...figures), batchesOf(days))
+    : csvOf(fields<RoomUsage>('name', 'capacity', ...figures, 'roomId'), batchesOf(rooms));
 }
 
-const LOG_COLUMNS = [
-  ...['date', 'time', 'roomName', 'type', 'title', 'organiserName', 'deviceLabel', 'arrivedLate'],
-  ...['at', 'receivedAt', 'end', 'previousEnd', 'reason', 'id', 'bookingId', 'roomId'],
-];
-
-const logRow = (event: LoggedEvent, timezone: string) => ({
-  ...event,
-  ...event.detail,
-  date: localDate(event.at, timezone),
-  time: formatTime(event.at, { timezone, clockHours: 24 }),
-  at: new Date(event.at).toISOString(),
-  receivedAt: new Date(event.receivedAt).toISOString(),
+const logColumns = ({ timezone }: Organisation): Columns<LoggedEvent> => ({
+  date: ({ at }) => localDate(at, timezone),
+  time: ({ at }) => formatTime(at, { timezone, clockHours: 24 }),
+  ...fields('roomName', 'type', 'title', 'organiserName', 'deviceLabel', 'arrivedLate'),
+  at: ({ at }) => new Date(at).toISOString(),
+  receivedAt: ({ receivedAt }) => new Date(receivedAt).toISOString(),
+  end: ({ detail }) => detail.end,
+  previousEnd: ({ detail }) => detail.previousEnd,
+  reason: ({ detail }) => detail.reason,
+  ...fields('id', 'bookingId', 'roomId'),
 });
 
-async function* logRows(db: Database, scope: LogScope) {
-  let cursor: string | undefined;
-  do {
-    const page = await readLogPage(db, scope, { cursor, limit: ROWS_AT_ONCE });
-    yield page.events.map((event) => logRow(event, scope.org.timezone));
-    cursor = page.nextCursor ?? undefined;
-  } while (cursor);
+/** Keeps one page ahead, so that PostgreSQL reads the next while this one is written. */
+async function* logPages(db: Database, scope: LogScope) {
+  const read = (cursor?: string) => readLogPage(db, scope, { cursor, limit: ROWS_AT_ONCE });
+  let ahead: Promise<LogPage> | null = read();
+  while (ahead) {
+    const page: LogPage = await ahead;
+    ahead = page.nextCursor ? read(page.nextCursor) : null;
+    // If the download is given up, nothing awaits it.
+    ahead?.catch(() => {});
+    await setImmediate();
+    yield page.events;
+  }
 }
 
-/** A page is read only once the one before has been taken. */
-export const logCsv = (db: Database, scope: LogScope) => csvOf(LOG_COLUMNS, logRows(db, scope));
+export const logCsv = (db: Database, scope: LogScope) =>
+  csvOf(logColumns(scope.org), logPages(db, scope));

@@ -36,10 +36,21 @@ const selectEvents = (db: Database) =>
 
 type EventRow = InferResult<ReturnType<typeof selectEvents>>[number];
 
+// Field by field, because spreading a row takes several times as long, and an export has a million.
 const eventFromRow = (row: EventRow): LoggedEvent => ({
-  ...row,
+  id: row.id,
+  orgId: row.orgId,
+  roomId: row.roomId,
+  bookingId: row.bookingId,
+  deviceId: row.deviceId,
+  type: row.type,
+  at: row.at,
+  receivedAt: row.receivedAt,
   detail: JSON.parse(row.detail) as RoomEventDetail,
   roomName: reportedName(row.roomName ?? '', row.deletedAt),
+  title: row.title,
+  organiserName: row.organiserName,
+  deviceLabel: row.deviceLabel,
   arrivedLate: arrivedLate(row),
 });
 

@@ -6,9 +6,8 @@ import {
   type WorkingTime,
 } from '@doorplate/core/usage';
 import { sql } from 'kysely';
-import { setImmediate } from 'node:timers/promises';
-import { batchesOf } from '../../db/rows';
 import type { Database } from '../../db/tables';
+import { slicesOf } from './slices';
 import { countedFromRow, selectCountedIn } from './summaries';
 
 export interface Reading {
@@ -17,22 +16,8 @@ export interface Reading {
   now: number;
 }
 
-// SQLite holds the event loop for a whole query, so each covers a few milliseconds of work.
-const SUMMARIES_PER_SLICE = 3000;
-const LIVE_DAYS_PER_SLICE = 100;
-const ROOMS_PER_SLICE = 100;
-
-/** Cuts rooms × days into slices, and lets other requests in before each. */
-export async function* slicesOf(roomIds: string[], run: DayRun, size = SUMMARIES_PER_SLICE) {
-  for (let first = run.first; first <= run.last; first += size) {
-    const last = Math.min(run.last, first + size - 1);
-    const rooms = Math.min(ROOMS_PER_SLICE, Math.floor(size / (last - first + 1)));
-    for (const batch of batchesOf(roomIds, rooms)) {
-      await setImmediate();
-      yield { roomIds: batch, run: { first, last } };
-    }
-  }
-}
+const SUMMARIES_PER_SLICE = 4500;
+const LIVE_DAYS_PER_SLICE = 200;
 
 /** Groups rooms by their first day that can still change with time alone: today, for most. */
 export async function byFirstLiveDay({ db, time, now }: Reading, roomIds: string[]) {
@@ -92,7 +77,8 @@ export async function readDays(
   // An early check-in can reach past midnight.
   const tomorrow = reading.time.dayAt(reading.now).number + 1;
   for (const [firstLive, roomIds] of groups) {
-    for await (const slice of slicesOf(roomIds, { first, last: Math.min(last, firstLive - 1) })) {
+    const settled = { first, last: Math.min(last, firstLive - 1) };
+    for await (const slice of slicesOf(roomIds, settled, SUMMARIES_PER_SLICE)) {
       const stored = await readStored(reading, slice.roomIds, slice.run, withHours);
       for (const days of stored) ledger.addDays(days.roomId, days);
     }

@@ -1,13 +1,17 @@
+import { WorkingTime } from '@doorplate/core/usage';
 import { setImmediate } from 'node:timers/promises';
+import pLimit from 'p-limit';
 import type { Context } from '../../context';
 import type { Database } from '../../db/tables';
 import { Lanes } from '../../lib/lanes';
 import { changeRoom, type LockedRoom } from '../room-transaction';
-import { countedFromRow, selectCounted, summariseDaysOf } from './summaries';
+import { summariseRun } from './summaries';
 
 // What is left to rebuild is stored, so any process can carry on, also after a crash.
 
-const BOOKINGS_PER_STEP = 600;
+const BOOKINGS_PER_STEP = 800;
+// One room is added up while another waits for the database or the disk.
+const ROOMS_AT_ONCE = 2;
 
 const roomIdsOf = (db: Database, orgId: string) =>
   db.selectFrom('rooms').select('id').where('orgId', '=', orgId);
@@ -34,17 +38,28 @@ async function rebuildStep(locked: LockedRoom): Promise<boolean> {
   if (owed.doneUntil === null) {
     await trx.deleteFrom('day_summaries').where('roomId', '=', room.id).execute();
   }
-  const rest = selectCounted(trx)
+  const next = trx
+    .selectFrom('bookings')
+    .select(['start', 'end'])
     .where('roomId', '=', room.id)
-    .where('end', '>', owed.doneUntil ?? Number.MIN_SAFE_INTEGER);
-  const last = await rest.orderBy('end').limit(1).offset(BOOKINGS_PER_STEP).executeTakeFirst();
-  const rows = await (last ? rest.where('end', '<=', last.end) : rest).execute();
-  await summariseDaysOf(locked, rows.map(countedFromRow));
-  if (!last) return false;
-  await trx
-    .insertInto('summary_rebuilds')
-    .values({ roomId: room.id, doneUntil: last.end })
-    .execute();
+    .where('end', '>', owed.doneUntil ?? Number.MIN_SAFE_INTEGER)
+    // Of those that end together, the earliest must be in the step, so that its days cover them all.
+    .orderBy('end')
+    .orderBy('start')
+    .limit(BOOKINGS_PER_STEP);
+  const { count, start, end } = await trx
+    .selectFrom(next.as('next'))
+    .select(({ fn }) => [
+      fn.countAll<number>().as('count'),
+      fn.min('start').as('start'),
+      fn.max('end').as('end'),
+    ])
+    .executeTakeFirstOrThrow();
+  if (count === 0) return false;
+  const time = new WorkingTime(locked.org);
+  await summariseRun(locked, time.runOver({ start, end }), time);
+  if (count < BOOKINGS_PER_STEP) return false;
+  await trx.insertInto('summary_rebuilds').values({ roomId: room.id, doneUntil: end }).execute();
   return true;
 }
 
@@ -55,12 +70,12 @@ async function rebuildOwedRooms(context: Context, orgId: string): Promise<void> 
     .select('roomId')
     .where('roomId', 'in', roomIdsOf(db, orgId))
     .execute();
-  for (const { roomId } of owed) {
+  await pLimit(ROOMS_AT_ONCE).map(owed, async ({ roomId }) => {
     do {
       await setImmediate();
       background.signal.throwIfAborted();
     } while (await changeRoom(context, roomId, rebuildStep));
-  }
+  });
 }
 
 const rebuilds = new WeakMap<Context, Lanes>();

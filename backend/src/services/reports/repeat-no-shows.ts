@@ -2,21 +2,26 @@ import { PRIVATE_TITLE } from '@doorplate/core';
 import { FEWEST_REPEAT_NO_SHOWS, type DayRun, type UsageReport } from '@doorplate/core/usage';
 import { sql } from 'kysely';
 import type { Database } from '../../db/tables';
-import { slicesOf, type Reading } from './read-days';
+import type { Reading } from './read-days';
+import { slicesOf } from './slices';
 
 const LONGEST_LIST = 50;
+const ROOM_DAYS_PER_SLICE = 12_000;
 
 // Written out, because only then do the databases use the partial index.
+const IS_RELEASED_OCCURRENCE = sql<boolean>`state = 'auto_cancelled' and "seriesId" is not null`;
+// PostgreSQL drops a condition that it sees the index imply. With none left on the index's first
+// column, it would read the whole index for every slice. This one it cannot see through.
+const SEEKS_BY_STATE = sql<boolean>`state in ((select 'auto_cancelled'), null)`;
+
 const selectReleasedOccurrences = (db: Database) =>
-  db
-    .selectFrom('bookings')
-    .where(sql<boolean>`state = 'auto_cancelled' and "seriesId" is not null`);
+  db.selectFrom('bookings').where(IS_RELEASED_OCCURRENCE).where(SEEKS_BY_STATE);
 
 async function findSeries({ db, time }: Reading, allRoomIds: string[], run: DayRun) {
   const span = time.spanOf(run);
   const found = [];
   // A slice is longer than the longest range, so no series is cut in two.
-  for await (const { roomIds } of slicesOf(allRoomIds, run)) {
+  for await (const { roomIds } of slicesOf(allRoomIds, run, ROOM_DAYS_PER_SLICE)) {
     const series = await selectReleasedOccurrences(db)
       .select(({ fn }) => [
         'roomId',
@@ -45,18 +50,13 @@ export async function readRepeatNoShows(
   const all = await findSeries(reading, [...roomNames.keys()], run);
   if (all.length === 0) return { repeatNoShows: [], repeatNoShowCount: 0 };
   const listed = all.slice(0, LONGEST_LIST);
+  const distinct = <Field extends 'roomId' | 'start'>(field: Field) => [
+    ...new Set(listed.map((series) => series[field])),
+  ];
   const latest = await selectReleasedOccurrences(reading.db)
     .select(['id as bookingId', 'roomId', 'seriesId', 'start', 'title', 'organiserName'])
-    .where(
-      'roomId',
-      'in',
-      listed.map(({ roomId }) => roomId),
-    )
-    .where(
-      'start',
-      'in',
-      listed.map(({ start }) => start),
-    )
+    .where('roomId', 'in', distinct('roomId'))
+    .where('start', 'in', distinct('start'))
     .execute();
   const repeatNoShows = listed.flatMap(({ isPrivate, seriesId, ...series }) => {
     const { roomId, start } = series;

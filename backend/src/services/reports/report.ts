@@ -20,7 +20,7 @@ import { finishRebuild } from './rebuild';
 import { readRepeatNoShows } from './repeat-no-shows';
 import { checkedRange, checkRoom } from './scope';
 
-const DAYS_PLACED_AT_ONCE = 60;
+const DAYS_PLACED_AT_ONCE = 200;
 
 async function readRooms({ db, time, now }: Reading, orgId: string, { roomId }: RangeFilter) {
   const rows = await db

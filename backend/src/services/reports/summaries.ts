@@ -14,7 +14,7 @@ import { batchesOf } from '../../db/rows';
 import type { Database } from '../../db/tables';
 import type { LockedRoom } from '../room-transaction';
 
-export const selectCounted = (db: Database) => db.selectFrom('bookings').select(COUNTED_FIELDS);
+const selectCounted = (db: Database) => db.selectFrom('bookings').select(COUNTED_FIELDS);
 
 export const selectCountedIn = (db: Database, span: Interval) =>
   selectCounted(db).where('end', '>', span.start).where('start', '<', span.end);
@@ -37,24 +37,18 @@ const deleteSummaries = prepared((db, { roomId, first, last }: DayRun & { roomId
     .where((eb) => eb.between('day', first, last)),
 );
 
-/** Works out afresh every day that these bookings of the room have a part in. */
-export async function summariseDaysOf(
-  { trx, room, org }: LockedRoom,
-  touching: readonly CountedBooking[],
-): Promise<void> {
-  const time = new WorkingTime(org);
-  for (const run of storedDaysOf(touching, time)) {
-    const rows = await readCounted(trx, { roomId: room.id, ...time.spanOf(run) });
-    await deleteSummaries(trx, { roomId: room.id, ...run });
-    for (const batch of batchesOf(summariesToStore(rows.map(countedFromRow), run, time))) {
-      const summaries = batch.map((summary) => ({ roomId: room.id, ...summary }));
-      await trx.insertInto('day_summaries').values(summaries).execute();
-    }
+/** Works the room's days out afresh from its bookings, and stores them. */
+export async function summariseRun({ trx, room }: LockedRoom, run: DayRun, time: WorkingTime) {
+  const rows = await readCounted(trx, { roomId: room.id, ...time.spanOf(run) });
+  await deleteSummaries(trx, { roomId: room.id, ...run });
+  for (const batch of batchesOf(summariesToStore(rows.map(countedFromRow), run, time))) {
+    const summaries = batch.map((summary) => ({ roomId: room.id, ...summary }));
+    await trx.insertInto('day_summaries').values(summaries).execute();
   }
 }
 
 /** For bookings that have just been saved. A change that moves no figure costs no query. */
-export function keepSummaries(
+export async function keepSummaries(
   locked: LockedRoom,
   saved: readonly Booking[],
   before: ReadonlyMap<string, Booking>,
@@ -64,5 +58,6 @@ export function keepSummaries(
     if (!earlier) return [after];
     return storesAlike(earlier, after) ? [] : [earlier, after];
   });
-  return summariseDaysOf(locked, touching);
+  const time = new WorkingTime(locked.org);
+  for (const run of storedDaysOf(touching, time)) await summariseRun(locked, run, time);
 }

@@ -31,7 +31,8 @@ const bookedEnd = ({ start, bookedMinutes }: CountedBooking) => start + bookedMi
 
 /** Nobody is in a room all night because it is booked all day. */
 function countedParts(booking: CountedBooking, interval: Interval, time: WorkingTime): Interval[] {
-  if (!isLongBooking({ ...booking, end: bookedEnd(booking) })) return [interval];
+  const { start, allDay } = booking;
+  if (!isLongBooking({ start, end: bookedEnd(booking), allDay })) return [interval];
   return time.daysOver(interval).map((day) => clipTo(interval, day.work));
 }
 

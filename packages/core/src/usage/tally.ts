@@ -35,9 +35,13 @@ export interface PackedDays {
   hours: string | null;
 }
 
-export const pack = (day: number, tally: Tally, hours: Map<number, number>): PackedDays => ({
-  tally: [day, ...TALLY_FIELDS.map((field) => tally[field])].join(),
-  hours: [...hours].join() || null,
-});
+export function pack(day: number, tally: Tally, hours: Map<number, number>): PackedDays {
+  const pairs: number[] = [];
+  hours.forEach((seconds, hour) => pairs.push(hour, seconds));
+  return {
+    tally: [day, ...TALLY_FIELDS.map((field) => tally[field])].join(),
+    hours: pairs.join() || null,
+  };
+}
 
 export const unpack = (list: string | null): number[] => JSON.parse(`[${list ?? ''}]`) as number[];

@@ -69,6 +69,10 @@ export class WorkingTime {
     return days;
   }
 
+  runOver({ start, end }: Interval): DayRun {
+    return { first: this.dayAt(start).number, last: this.dayAt(end).number };
+  }
+
   spanOf({ first, last }: DayRun): Interval {
     return { start: this.day(first).start, end: this.day(last).end };
   }
