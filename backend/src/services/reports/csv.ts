@@ -14,7 +14,7 @@ import { batchesOf } from '../../db/rows';
 import type { Database } from '../../db/tables';
 import { readLogPage, type LogScope } from './log';
 
-const ROWS_AT_ONCE = 300;
+const ROWS_AT_ONCE = 150;
 
 const FOR_SPREADSHEETS: Options = {
   record_delimiter: 'windows',

@@ -17,7 +17,7 @@ export interface Reading {
 }
 
 const SUMMARIES_PER_SLICE = 4500;
-const LIVE_DAYS_PER_SLICE = 200;
+const LIVE_DAYS_PER_SLICE = 100;
 
 /** Groups rooms by their first day that can still change with time alone: today, for most. */
 export async function byFirstLiveDay({ db, time, now }: Reading, roomIds: string[]) {

@@ -9,7 +9,7 @@ import { summariseRun } from './summaries';
 
 // What is left to rebuild is stored, so any process can carry on, also after a crash.
 
-const BOOKINGS_PER_STEP = 800;
+const BOOKINGS_PER_STEP = 550;
 // One room is added up while another waits for the database or the disk.
 const ROOMS_AT_ONCE = 2;
 
