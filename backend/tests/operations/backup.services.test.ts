@@ -103,6 +103,7 @@ describe.each(ENGINES)('on %s', (engine) => {
       [gzipSync('{}'), /not a Doorplate backup/],
       [gzipSync(text).subarray(0, -6), /is damaged/],
       [gzipSync(`${text}${text.split('\n').at(-2)}\n`), /^Could not restore/],
+      [gzipSync(text.replace(/^{"table":"accounts".*\n/m, '')), /^Could not restore/],
       [gzipSync(text.replace(/"0001[^"]*"/, '$&,"9999-later"')), /from another release/],
     ];
     for (const [contents, words] of badFiles) {
