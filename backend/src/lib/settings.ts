@@ -1,6 +1,6 @@
+import { parse } from 'dotenv';
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { parseEnv } from 'node:util';
 import { z } from 'zod';
 import type { DatabaseLocation } from '../db/connection';
 import { StartError } from './errors';
@@ -75,7 +75,6 @@ export function readSettings(...sources: NodeJS.Dict<string>[]) {
 export function loadSettings(): Settings {
   // The decoder drops the byte order mark that Windows editors add.
   const file = existsSync('.env') ? new TextDecoder().decode(readFileSync('.env')) : '';
-  // Given the whole file, Node 20 loses the setting after a line of spaces or one with no "=".
-  const lines = file.split(/[\r\n]+/).map((line) => parseEnv(line.trim()) as NodeJS.Dict<string>);
-  return readSettings(...lines, process.env);
+  // Node 20's own parser loses the setting after a line of spaces, or one with no "=".
+  return readSettings(parse(file), process.env);
 }

@@ -6,7 +6,7 @@ import { VERSION } from '../../src/lib/version';
 import { ADMINISTRATOR, apiClient, KIOSK_PIN, setUpOrganisation } from '../support/api-client';
 import { temporaryFolder } from '../support/for-this-test';
 import { freePort } from '../support/free-port';
-import { freshSettings, serverProcess } from '../support/processes';
+import { eventually, freshSettings, serverProcess } from '../support/processes';
 import { runDoorplate } from '../support/server-process';
 import { expectOneLine } from './support';
 
@@ -104,6 +104,19 @@ test.each(['  \n', '  # A note\n', '[server]\n', '# A note\r'])(
     expect(readdirSync(path.join(cwd, 'chosen'))).toContain('secret.key');
   },
 );
+
+test('a quoted value in .env can span lines, as a long generated key does', async () => {
+  const cwd = temporaryFolder();
+  const key = 'short\nand the rest of the key==';
+  writeFileSync(path.join(cwd, '.env'), `SECRET_KEY="${key}"\n`);
+  const setUpToken = async (variables, options?) => {
+    const server = await serverProcess({ SETUP_TOKEN: undefined, ...variables }, options);
+    await eventually(async () => expect(server.output()).toContain('token='));
+    return /token=(\S+)/.exec(server.output())[1];
+  };
+  const fromEnvironment = await setUpToken({ SECRET_KEY: key, DATA_DIR: temporaryFolder() });
+  expect(await setUpToken({}, { cwd })).toBe(fromEnvironment);
+});
 
 test('the printed link sets it up, and its files are private to their owner', async () => {
   const settings = { ...(await freshSettings()), SETUP_TOKEN: undefined };
