@@ -7,6 +7,8 @@ import type { Database, Row, Tables } from '../db/tables';
 import { notFound, RequestError } from '../lib/errors';
 import { forgetCalendar, importRoom } from './calendar/import';
 import { originOf, resourceKeyOf } from './calendar/resource-ids';
+import { calendarUsers } from './calendar/stored-link';
+import { loadOrganisation } from './organisations';
 import { changeRoom, type LockedRoom } from './room-transaction';
 import { bookingsIn, doorSpan } from './schedule';
 
@@ -45,11 +47,27 @@ async function columnsFor({ secrets }: Context, change: RoomChange) {
   return columns;
 }
 
+function resourceTaken() {
+  const message = 'calendarResourceId: Another room already uses this calendar';
+  return new RequestError(409, 'resource_taken', message, 'calendarResourceId');
+}
+
+/** The database's own constraint misses a CalDAV calendar that is typed once as a path. */
+async function refuseOtherSpellings(
+  context: Context,
+  orgId: string,
+  { calendarResourceId }: RoomChange,
+  ownId?: string,
+): Promise<void> {
+  if (!calendarResourceId || (await loadOrganisation(context.db, orgId)).provider !== 'caldav')
+    return;
+  const users = (await calendarUsers(context, orgId))(calendarResourceId);
+  if (users.length > 0 && !users.some((id) => id === ownId)) throw resourceTaken();
+}
+
 function explainSharedResource(error: unknown): never {
   const isUniqueViolation = error instanceof Error && /unique.*resourceKey/i.test(error.message);
-  if (!isUniqueViolation) throw error;
-  const message = 'calendarResourceId: Another room already uses this calendar';
-  throw new RequestError(409, 'resource_taken', message, 'calendarResourceId');
+  throw isUniqueViolation ? resourceTaken() : error;
 }
 
 export async function insertRoom(context: Context, orgId: string, fields: NewRoom): Promise<Room> {
@@ -71,6 +89,7 @@ export async function insertRoom(context: Context, orgId: string, fields: NewRoo
 }
 
 export async function createRoom(context: Context, orgId: string, fields: NewRoom): Promise<Room> {
+  await refuseOtherSpellings(context, orgId, fields);
   const room = await insertRoom(context, orgId, fields);
   context.background.start(() => importRoom(context, room.id));
   return room;
@@ -96,6 +115,7 @@ export async function updateRoom(
   roomId: string,
   change: RoomChange,
 ) {
+  await refuseOtherSpellings(context, orgId, change, roomId);
   const columns = await columnsFor(context, change);
   const row = await changeOwnRoom(context, orgId, roomId, async (locked) => {
     const { trx, room } = locked;

@@ -54,3 +54,17 @@ test('adding all rooms passes over a calendar that a room names by its path', as
   await addRoom({ calendarResourceId: 'rooms/birch' });
   expect((await admin.ok.post('/calendar/rooms')).rooms).toMatchObject([{ name: 'Oak' }]);
 });
+
+test('two rooms cannot share a calendar by naming it once by its path', async () => {
+  const radicale = await radicaleWithBirch();
+  const { admin, addRoom } = await emptyOrganisation();
+  await admin.ok.put('/calendar', { ...radicale.link, ...radicale.calendarSignIn });
+  const birch = await addRoom({ calendarResourceId: 'rooms/birch' });
+  const oak = await addRoom({ name: 'Oak' });
+  const same = { calendarResourceId: radicale.resourceId };
+
+  const created = await admin.post('/rooms', { name: 'Elm', capacity: 4, ...same });
+  expect(created.body).toMatchObject({ code: 'resource_taken', field: 'calendarResourceId' });
+  expect((await admin.patch(`/rooms/${oak.id}`, same)).body.code).toBe('resource_taken');
+  expect((await admin.patch(`/rooms/${birch.id}`, same)).status).toBe(200);
+});

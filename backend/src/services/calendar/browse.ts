@@ -17,10 +17,10 @@ import { loadOrganisation } from '../organisations';
 import { byName, insertRoom, selectRooms } from '../rooms';
 import { linkedProvider, roomCalendar } from './groupware';
 import { importAllRooms } from './import';
-import { askGroupware, describeLink } from './link';
-import { asFolder } from './providers/caldav/dav';
+import { askGroupware } from './link';
 import type { Provider } from './providers/provider';
 import { resourceKeyOf } from './resource-ids';
+import { calendarUsers } from './stored-link';
 
 // An administrator looking into the groupware, to choose rooms' calendars.
 
@@ -43,29 +43,18 @@ export async function listGroupwareRooms(
   return (await withProvider(context, orgId, (provider) => provider.listRooms())).sort(byName);
 }
 
-/** The rooms' resource keys. A CalDAV calendar typed as a path counts under its whole address. */
-async function takenCalendars(context: Context, orgId: string): Promise<Set<string>> {
-  const linked = await describeLink(context, orgId);
-  const base = linked?.provider === 'caldav' && linked.link.url && asFolder(linked.link.url).href;
-  const rooms = await selectRooms(context.db, orgId).execute();
-  return new Set(
-    rooms
-      .flatMap(({ calendarResourceId }) => calendarResourceId ?? [])
-      .map((id) => resourceKeyOf((base && URL.parse(id, base)?.href) || id)),
-  );
-}
-
 /** For groupware that keeps no capacity. */
 const ASSUMED_CAPACITY = 6;
 const FIRST_IMPORT_WAIT = 2 * SECOND;
 
 export async function addGroupwareRooms(context: Context, orgId: string): Promise<Room[]> {
   const listed = await listGroupwareRooms(context, orgId);
-  const known = await takenCalendars(context, orgId);
+  const usersOf = await calendarUsers(context, orgId);
+  const seen = new Set<string>();
   const added: Room[] = [];
   for (const { resourceId, name, capacity } of listed) {
-    if (known.has(resourceKeyOf(resourceId))) continue;
-    known.add(resourceKeyOf(resourceId));
+    if (usersOf(resourceId).length > 0 || seen.has(resourceKeyOf(resourceId))) continue;
+    seen.add(resourceKeyOf(resourceId));
     const fields = newRoom.parse({
       name: clip(tidyLine(name) || resourceId, 60),
       capacity: Math.min(500, capacity && capacity >= 1 ? Math.round(capacity) : ASSUMED_CAPACITY),

@@ -1,5 +1,4 @@
 import type { CalendarLink } from '@doorplate/core';
-import { z } from 'zod';
 import type { Context } from '../../context';
 import type { Database } from '../../db/tables';
 import { RequestError } from '../../lib/errors';
@@ -10,6 +9,7 @@ import { forgetCalendar, importAllRooms } from './import';
 import { providerFor } from './providers';
 import { GroupwareError } from './providers/provider';
 import { originOf } from './resource-ids';
+import { describeLink } from './stored-link';
 import { writeBackAllRooms } from './write-queue';
 
 /** For a call that an administrator is waiting on. */
@@ -20,29 +20,6 @@ export async function askGroupware<T>(call: () => Promise<T>): Promise<T> {
     if (!(error instanceof GroupwareError)) throw error;
     throw new RequestError(422, `calendar_${error.fault}`, error.message);
   }
-}
-
-/** Only these fields of a link ever leave the server. */
-const publicLink = z
-  .object({
-    url: z.string(),
-    username: z.string(),
-    tenantId: z.string(),
-    clientId: z.string(),
-    impersonate: z.string(),
-  })
-  .partial();
-
-export async function describeLink({ db, secrets }: Context, orgId: string) {
-  const stored = await db
-    .selectFrom('calendar_links')
-    .selectAll()
-    .where('orgId', '=', orgId)
-    .executeTakeFirst();
-  if (!stored) return null;
-  // Under another secret key the link cannot be opened, and each room's error says so.
-  const link = publicLink.parse(await secrets.unseal(stored.sealedLink).catch(() => ({})));
-  return { provider: stored.provider, link };
 }
 
 /** A room's calendar can be a path on the linked server. Its password must not follow to another. */

@@ -1,8 +1,8 @@
 import type { CalendarStatus, CalendarSync, CalendarWriteKind } from '@doorplate/core';
 import type { Context } from '../../context';
 import { byName, selectRooms } from '../rooms';
-import { describeLink } from './link';
 import { isReadOnly } from './state';
+import { describeLink } from './stored-link';
 
 const WRITE_VERBS: Record<CalendarWriteKind, string> = {
   release: 'Release',
