@@ -1,23 +1,15 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import pLimit from 'p-limit';
 
-const LONGEST_WAIT_FOR_LULL_MS = 50;
-
-/** Ends after a millisecond in which the process was mostly idle. */
-async function lull(): Promise<void> {
-  const giveUpAt = performance.now() + LONGEST_WAIT_FOR_LULL_MS;
-  while (performance.now() < giveUpAt) {
-    const before = performance.eventLoopUtilization();
-    await sleep(1);
-    if (performance.eventLoopUtilization(before).utilization < 0.5) return;
-  }
-}
+const LONGEST_WAIT_FOR_LULL_MS = 250;
+const QUIET_AFTER_TAP_MS = 20;
 
 /** Work that outlives the request which began it. Failures are logged, and stopping waits for it. */
 export class Background {
   readonly #running = new Set<Promise<unknown>>();
   readonly #stop = new AbortController();
   readonly #turns = pLimit(1);
+  #quietFrom = 0;
   readonly signal = this.#stop.signal;
 
   constructor(private readonly onError: (error: unknown) => void) {}
@@ -36,9 +28,25 @@ export class Background {
     void this.run(work);
   }
 
+  /** Somebody is waiting at a door. In a rush of such calls, long jobs all but stop. */
+  giveWay(): void {
+    this.#quietFrom = performance.now() + QUIET_AFTER_TAP_MS;
+  }
+
+  /** Ends after a millisecond in which the process was mostly idle. */
+  async #lull(): Promise<void> {
+    const giveUpAt = performance.now() + LONGEST_WAIT_FOR_LULL_MS;
+    while (performance.now() < giveUpAt && !this.signal.aborted) {
+      const before = performance.eventLoopUtilization();
+      await sleep(1);
+      const wasIdle = performance.eventLoopUtilization(before).utilization < 0.5;
+      if (wasIdle && performance.now() >= this.#quietFrom) return;
+    }
+  }
+
   /** Await it before each step of a long job. Requests go first, but cannot stop the job. */
   nextTurn(): Promise<void> {
-    return this.#turns(lull);
+    return this.#turns(() => this.#lull());
   }
 
   async settle(): Promise<void> {

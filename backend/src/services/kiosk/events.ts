@@ -86,6 +86,7 @@ async function claimsFreeTime({ db, clock }: Context, { roomId }: Tablet, event:
 /** Returns the new snapshot. */
 export async function recordDoorEvent(context: Context, tablet: Tablet, event: DoorEvent) {
   noteContact(context, tablet);
+  context.background.giveWay();
   // Groupware does not check a direct write for overlap, so the freshest bookings must decide.
   if (await claimsFreeTime(context, tablet, event)) {
     await importWithin(context, tablet, FRESH_IMPORT_WAIT);
