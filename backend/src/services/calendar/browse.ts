@@ -3,7 +3,6 @@ import {
   newRoom,
   organiserName,
   publicTitle,
-  SECOND,
   tidyLine,
   type GroupwareRoom,
   type PreviewReply,
@@ -11,7 +10,6 @@ import {
   type Room,
 } from '@doorplate/core';
 import type { Context } from '../../context';
-import { waitAtMost } from '../../lib/background';
 import { RequestError } from '../../lib/errors';
 import { loadOrganisation } from '../organisations';
 import { byName, insertRoom, selectRooms } from '../rooms';
@@ -45,7 +43,6 @@ export async function listGroupwareRooms(
 
 /** For groupware that keeps no capacity. */
 const ASSUMED_CAPACITY = 6;
-const FIRST_IMPORT_WAIT = 2 * SECOND;
 
 export async function addGroupwareRooms(context: Context, orgId: string): Promise<Room[]> {
   const listed = await listGroupwareRooms(context, orgId);
@@ -62,11 +59,7 @@ export async function addGroupwareRooms(context: Context, orgId: string): Promis
     });
     added.push(await insertRoom(context, orgId, fields));
   }
-  // Until a room has been read, the list calls its schedule unavailable.
-  await waitAtMost(
-    FIRST_IMPORT_WAIT,
-    context.background.run(() => importAllRooms(context, orgId)),
-  );
+  context.background.start(() => importAllRooms(context, orgId));
   return added;
 }
 
