@@ -1,4 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
+import pLimit from 'p-limit';
 import { EVERY_ROOM } from '../../db/cluster';
 import { batchesOf } from '../../db/rows';
 
@@ -8,6 +9,7 @@ const ROOMS_WOKEN_AT_ONCE = 10;
 export class RoomWatchers {
   readonly #waiting = new Map<string, Set<() => void>>();
   readonly #lastChange = new Map<string, number>();
+  readonly #turns = pLimit(1);
   #changeCount = 0;
   #closed = false;
 
@@ -35,17 +37,23 @@ export class RoomWatchers {
   wake(roomId: string): void {
     this.#lastChange.set(roomId, ++this.#changeCount);
     if (roomId === EVERY_ROOM) void this.#wakeInSlices();
-    else this.#finish(roomId);
+    else this.#wakeInTurn(roomId);
   }
 
-  #finish(roomId: string): void {
-    this.#waiting.get(roomId)?.forEach((finish) => finish());
+  /** One room for each turn of the loop, so that in a rush the taps themselves are answered first. */
+  #wakeInTurn(roomId: string): void {
+    const waiting = [...(this.#waiting.get(roomId) ?? [])];
+    if (waiting.length === 0) return;
+    void this.#turns(() => {
+      for (const finish of waiting) finish();
+      return setImmediate();
+    });
   }
 
   /** Answering thousands at once would keep a check-in waiting for seconds. */
   async #wakeInSlices(): Promise<void> {
     for (const roomIds of batchesOf([...this.#waiting.keys()], ROOMS_WOKEN_AT_ONCE)) {
-      for (const roomId of roomIds) this.#finish(roomId);
+      for (const roomId of roomIds) this.#waiting.get(roomId)?.forEach((finish) => finish());
       if (!this.#closed) await setImmediate();
     }
   }
