@@ -47,8 +47,12 @@ async function readRooms({ db, time, now }: Reading, orgId: string, { roomId }: 
   }));
 }
 
-async function placeInZone(time: WorkingTime, { from, to }: DateRange): Promise<DayRun> {
-  const run = { first: dayNumber(from), last: dayNumber(to) };
+const runOf = ({ from, to }: DateRange): DayRun => ({
+  first: dayNumber(from),
+  last: dayNumber(to),
+});
+
+async function placeInZone(time: WorkingTime, run: DayRun): Promise<DayRun> {
   // The first time, years of dates take too long to convert in one go.
   for (let number = run.first; number <= run.last; number++) {
     if (number % DAYS_PLACED_AT_ONCE === 0) await setImmediate();
@@ -64,14 +68,17 @@ async function addUp(reading: Reading, org: Organisation, filter: RangeFilter & 
   const groups = await byFirstLiveDay(reading, [...names.keys()]);
 
   async function ledgerOf(range: DateRange, options: { withHours: boolean }) {
-    const ledger = new UsageLedger(await placeInZone(reading.time, range), reading.time);
+    const ledger = new UsageLedger(await placeInZone(reading.time, runOf(range)), reading.time);
     for (const room of rooms) ledger.addRoom(room.roomId, room.open);
     await readDays(reading, groups, ledger, options);
     return ledger;
   }
   const before = periodBefore(filter);
-  const previous = await ledgerOf(before, { withHours: false });
-  const ledger = await ledgerOf(filter, { withHours: true });
+  const [previous, ledger, repeatNoShows] = await Promise.all([
+    ledgerOf(before, { withHours: false }),
+    ledgerOf(filter, { withHours: true }),
+    readRepeatNoShows(reading, names, runOf(filter)),
+  ]);
 
   return {
     from,
@@ -85,7 +92,7 @@ async function addUp(reading: Reading, org: Organisation, filter: RangeFilter & 
     }),
     days: ledger.days(),
     busyHours: ledger.busyHours(),
-    ...(await readRepeatNoShows(reading, names, ledger.run)),
+    ...repeatNoShows,
   };
 }
 
