@@ -1,6 +1,6 @@
 import { compactDecrypt } from 'jose/jwe/compact/decrypt';
 import { CompactEncrypt } from 'jose/jwe/compact/encrypt';
-import { createHash, createHmac, randomBytes } from 'node:crypto';
+import { createHmac, hash, randomBytes } from 'node:crypto';
 import {
   existsSync,
   linkSync,
@@ -18,9 +18,9 @@ export const SHORTEST_KEY = 16;
 
 export const randomToken = (): string => randomBytes(32).toString('base64url');
 
-/** For long random secrets only. Passwords need a slow hash. */
-export const fingerprint = (secret: string): string =>
-  createHash('sha256').update(secret).digest('base64url');
+/** Not for passwords, which need a slow hash. */
+export const fingerprint = (content: string | Buffer): string =>
+  hash('sha256', content, 'base64url');
 
 export const keyFileIn = (dataDir: string): string => path.join(dataDir, 'secret.key');
 

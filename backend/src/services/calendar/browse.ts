@@ -59,7 +59,7 @@ export async function addGroupwareRooms(context: Context, orgId: string): Promis
     });
     added.push(await insertRoom(context, orgId, fields));
   }
-  context.background.start(() => importAllRooms(context, orgId));
+  if (added.length > 0) context.background.start(() => importAllRooms(context, orgId));
   return added;
 }
 

@@ -1,4 +1,5 @@
-import { digest, storableId } from '../providers/ids';
+import { fingerprint } from '../../../lib/secrets';
+import { storableId } from '../providers/ids';
 import type { Slices } from '../providers/slices';
 import { childrenNamed, type Component } from './document';
 import { lineOf, rawValue, textOf } from './properties';
@@ -53,7 +54,7 @@ export async function findMeetings(calendars: Component[], slices: Slices): Prom
     if (uid === '') {
       const start = startText(event);
       namelessAt.set(start, (namelessAt.get(start) ?? 0) + 1);
-      id = `no-uid-${digest(`${start} ${namelessAt.get(start)}`)}`;
+      id = `no-uid-${fingerprint(`${start} ${namelessAt.get(start)}`)}`;
     }
     const group = groups.get(id) ?? { hasUid: uid !== '', revisions: [] };
     groups.set(id, group);

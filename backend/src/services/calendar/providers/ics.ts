@@ -1,8 +1,8 @@
 import type { CalendarRead } from '@doorplate/core';
+import { fingerprint } from '../../../lib/secrets';
 import { readCalendar, viewOf } from '../icalendar/read';
 import { GroupwareClient } from './http/client';
 import { NoTlsError } from './http/failures';
-import { digest } from './ids';
 import { CalendarMemory } from './memory';
 import { GroupwareError, type Provider, type ProviderOptions } from './provider';
 import { pathParts, webAddress } from './urls';
@@ -11,7 +11,7 @@ interface KnownFeed {
   /** The zone and window that `read` was made for. */
   view: string;
   conditions: Record<string, string>;
-  fingerprint: string;
+  mark: string;
   read: CalendarRead;
 }
 
@@ -71,15 +71,13 @@ export function icsProvider(options: ProviderOptions): Provider {
         feeds.set(resourceId, known);
         return known.read;
       }
-      const fingerprint = digest(reply.body);
+      const mark = fingerprint(reply.body);
       const hints = pathParts(feedAddress(resourceId)).map((part) => part.replace(/\.ics$/i, ''));
       const room = { addresses: [], names: [], hints };
       const { entries, unreadable } =
-        known?.fingerprint === fingerprint
-          ? known.read
-          : await readCalendar(reply.body, { zone, window, room });
+        known?.mark === mark ? known.read : await readCalendar(reply.body, { zone, window, room });
       const read = { entries, unreadable };
-      feeds.set(resourceId, { view, conditions: conditionsFrom(reply.headers), fingerprint, read });
+      feeds.set(resourceId, { view, conditions: conditionsFrom(reply.headers), mark, read });
       return read;
     },
   };

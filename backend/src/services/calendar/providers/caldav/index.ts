@@ -1,7 +1,7 @@
 import type { CalendarLink } from '@doorplate/core';
+import { fingerprint } from '../../../../lib/secrets';
 import { holdFile, OccurrenceEditor } from '../../icalendar/edit';
 import { ignoreGone, statusFailure } from '../http/failures';
-import { digest } from '../ids';
 import { CalendarMemory } from '../memory';
 import {
   GroupwareError,
@@ -32,7 +32,7 @@ export function caldavProvider(
       );
     }
     // Accounts see different things in one calendar.
-    const key = digest(JSON.stringify([asFolder(url).href, signIn]));
+    const key = fingerprint(JSON.stringify([asFolder(url).href, signIn]));
     const mirror =
       mirrors.get(key) ??
       new CollectionMirror(

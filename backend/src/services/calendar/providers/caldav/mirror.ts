@@ -1,4 +1,5 @@
 import { SECOND, type CalendarEntry, type CalendarRead, type Interval } from '@doorplate/core';
+import { fingerprint } from '../../../../lib/secrets';
 import {
   checkEntryCount,
   readCalendar,
@@ -8,7 +9,6 @@ import {
 } from '../../icalendar/read';
 import type { RoomIdentity } from '../../icalendar/room-attendee';
 import { isFault } from '../http/failures';
-import { digest } from '../ids';
 import { GroupwareError } from '../provider';
 import { Slices } from '../slices';
 import { isA, pathKey, resolveHref, textIn, type DavSession } from './dav';
@@ -73,7 +73,7 @@ export class CollectionMirror {
     const ctag = textIn(await this.describe(), 'getctag');
     if (ctag) return ctag;
     const members = [...(await this.list())].map(([key, { etag }]) => `${key} ${etag}`);
-    return digest(members.sort().join('\n'));
+    return fingerprint(members.sort().join('\n'));
   }
 
   async read(zone: string, window: Interval): Promise<CalendarRead<DavEntry>> {

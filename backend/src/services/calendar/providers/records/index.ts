@@ -1,9 +1,9 @@
 import { HOUR, isoTime, type CalendarLink, type Interval } from '@doorplate/core';
 import { z } from 'zod';
+import { fingerprint } from '../../../../lib/secrets';
 import { readItems } from '../entries';
 import { GroupwareClient } from '../http/client';
 import { ignoreGone, isFault } from '../http/failures';
-import { digest } from '../ids';
 import { GroupwareError, type Provider, type ProviderOptions } from '../provider';
 import { tellApart, toRecordEntry, type RecordEntry } from './events';
 
@@ -58,7 +58,8 @@ export function recordsProvider(
     },
 
     // The same bytes need no parsing.
-    changeMark: async ({ resourceId }, window) => digest((await list(resourceId, window)).body),
+    changeMark: async ({ resourceId }, window) =>
+      fingerprint((await list(resourceId, window)).body),
 
     async read(calendar, window) {
       const reply = await list(calendar.resourceId, window);
