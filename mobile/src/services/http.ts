@@ -35,7 +35,7 @@ export interface Call {
   signal?: AbortSignal;
 }
 
-function withQuery(path: string, query: Call['query'] = {}): string {
+export function withQuery(path: string, query: Call['query'] = {}): string {
   const given = Object.entries(query).filter(([, value]) => value !== undefined);
   const search = new URLSearchParams(
     given.map(([name, value]) => [name, String(value)]),

@@ -2,16 +2,13 @@ import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { useSignIn } from '@/stores/sign-in';
 import type { CsvRequest } from './csv-request';
-import { NoAnswer } from './http';
+import { NoAnswer, withQuery } from './http';
 import { serverAddress } from './server';
 
 /** The download goes straight to disk, because a long log would not fit in a phone's memory. */
-export async function saveCsv({ path, query = {}, fileName }: CsvRequest): Promise<void> {
-  const search = Object.entries(query).flatMap(([name, value]) =>
-    value === undefined ? [] : `${name}=${encodeURIComponent(value)}`,
-  );
+export async function saveCsv({ path, query, fileName }: CsvRequest): Promise<void> {
   const { uri } = await File.downloadFileAsync(
-    `${serverAddress()}${path}?${search.join('&')}`,
+    serverAddress() + withQuery(path, query),
     new File(Paths.cache, fileName),
     { headers: { authorization: `Bearer ${useSignIn.getState().token}` }, idempotent: true },
   ).catch((error: unknown) => {

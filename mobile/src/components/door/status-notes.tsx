@@ -7,7 +7,6 @@ import { useDoorState } from '@/hooks/door/use-door';
 import { useDoorLayout } from '@/hooks/door/use-door-layout';
 import { isCalendarStale, showsOfflineBanner, type DoorView } from '@/stores/door/door-view';
 import { useSoundStatus } from '@/stores/door/sound-status';
-
 import { DoorText } from './door-text';
 import { dayAndTime, joinDetails } from './wording';
 
@@ -43,7 +42,7 @@ export function StatusNotes({ view: { schedule, minute } }: { view: DoorView }) 
   const muted = useSoundStatus(({ blocked }) => blocked) && schedule.room.alarmVolume !== 'off';
   return (
     <View
-      className="flex-row flex-wrap content-center items-center justify-center "
+      className="flex-row flex-wrap content-center items-center justify-center"
       style={{ minHeight: margin + px(16, 14) }}
     >
       {offline && <Note icon={WifiOff} loud text={offline} />}

@@ -40,8 +40,7 @@ export function DeviceEditor({ device, onClose }: { device: Device; onClose: () 
     >
       {device.canSound === false && (
         <Notice mood="warn">
-          This tablet cannot sound the alarm. In a browser, tap the door once to allow sound. In the
-          app, allow notifications.
+          This tablet’s browser blocks the alarm’s sound. Tap the door once to allow it.
         </Notice>
       )}
       <TextControl
