@@ -2,8 +2,9 @@ import { formatTime, INSTANT_TITLE, TITLE_LIMIT } from '@doorplate/core';
 import { useState } from 'react';
 import { Field } from '@/components/ui/field';
 import { Input } from '@/components/ui/input';
-import { useDoor, useDoorState } from '@/hooks/door/use-door';
+import { useDoorState } from '@/hooks/door/use-door';
 import { TOUCH_TARGET } from '@/hooks/door/use-door-layout';
+import { useSheetTap } from '@/hooks/door/use-sheet-tap';
 import { isOffline } from '@/stores/door/door-view';
 import { DoorButton } from '../door-button';
 import { ChoiceTiles } from './choice-tiles';
@@ -13,7 +14,7 @@ const USUAL_MINUTES = 30;
 const LONGEST_NAME = 24;
 
 export function UseNowSheet({ view: { useNow, schedule }, onClose }: RoomSheetProps) {
-  const door = useDoor();
+  const tap = useSheetTap(onClose);
   const offline = useDoorState(isOffline);
   const [minutes, setMinutes] = useState(USUAL_MINUTES);
   const [title, setTitle] = useState('');
@@ -26,8 +27,7 @@ export function UseNowSheet({ view: { useNow, schedule }, onClose }: RoomSheetPr
 
   async function book(end: number) {
     setBusy(true);
-    await door.room()?.taps.bookNow(end, title);
-    onClose();
+    await tap((taps) => taps.bookNow(end, title));
   }
 
   const { name } = schedule.room;
