@@ -29,7 +29,7 @@ export function ColumnHeadings({ clock, children }: { clock: ClockStyle; childre
           {name}
         </Text>
       ))}
-      <View className="w-24" />
+      <View className="w-28" />
     </View>
   );
 }
@@ -80,7 +80,7 @@ export const EventRow = memo(function EventRow({ event, clock, inColumns, onOpen
           {cell(title, SHARES.Meeting, 'ink')}
           {cell(organiserName, SHARES.Organiser, 'quiet')}
           {cell(deviceLabel, SHARES.Tablet, 'quiet')}
-          <View className="w-24 items-end">{late}</View>
+          <View className="w-28 items-end">{late}</View>
         </>
       ) : (
         <>
