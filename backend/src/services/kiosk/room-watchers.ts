@@ -1,9 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import pLimit from 'p-limit';
 import { EVERY_ROOM } from '../../db/cluster';
-import { batchesOf } from '../../db/rows';
-
-const ROOMS_WOKEN_AT_ONCE = 10;
 
 /** The long polls that wait in this process, by room. */
 export class RoomWatchers {
@@ -36,25 +33,18 @@ export class RoomWatchers {
 
   wake(roomId: string): void {
     this.#lastChange.set(roomId, ++this.#changeCount);
-    if (roomId === EVERY_ROOM) void this.#wakeInSlices();
-    else this.#wakeInTurn(roomId);
+    void this.#wakeInTurn(roomId === EVERY_ROOM ? [...this.#waiting.keys()] : [roomId]);
   }
 
   /** One room for each turn of the loop, so that in a rush the taps themselves are answered first. */
-  #wakeInTurn(roomId: string): void {
-    const waiting = [...(this.#waiting.get(roomId) ?? [])];
-    if (waiting.length === 0) return;
-    void this.#turns(() => {
-      for (const finish of waiting) finish();
-      return setImmediate();
-    });
-  }
-
-  /** Answering thousands at once would keep a check-in waiting for seconds. */
-  async #wakeInSlices(): Promise<void> {
-    for (const roomIds of batchesOf([...this.#waiting.keys()], ROOMS_WOKEN_AT_ONCE)) {
-      for (const roomId of roomIds) this.#waiting.get(roomId)?.forEach((finish) => finish());
-      if (!this.#closed) await setImmediate();
+  async #wakeInTurn(roomIds: string[]): Promise<void> {
+    for (const roomId of roomIds) {
+      const waiting = [...(this.#waiting.get(roomId) ?? [])];
+      if (waiting.length === 0) continue;
+      await this.#turns(async () => {
+        for (const finish of waiting) finish();
+        if (!this.#closed) await setImmediate();
+      });
     }
   }
 
